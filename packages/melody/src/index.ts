@@ -1,0 +1,11 @@
+export { ClipError, type ClipErrorReason } from './audio/clip-error';
+export { decodeClip, type AudioClip, type DurationLimits } from './audio/decode-clip';
+export {
+  extractPitchLine,
+  MAX_CLIP_SECONDS,
+  type ClipAnalysis,
+  type ClipKind,
+} from './extract-pitch-line';
+export { buildMelodyIndex, type Melody, type MelodyIndex } from './indexing/melody-index';
+export { rankMelodies, type MelodyCandidate } from './rank-melodies';
+export type { Chord, Note, Score } from './score';
