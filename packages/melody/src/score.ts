@@ -23,3 +23,7 @@ export interface Score {
   /** Counted beats in a bar: 3 for 3/4, and 2 for 6/8. */
   beatsPerBar: number;
 }
+
+export function getEndSeconds(span: { startSeconds: number; durationSeconds: number }): number {
+  return span.startSeconds + span.durationSeconds;
+}
