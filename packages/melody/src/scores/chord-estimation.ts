@@ -1,4 +1,5 @@
 import { type Chord, getEndSeconds, type Note } from '../score';
+import { getSum } from '../statistics';
 import { type Beat, listBeats } from './beats';
 
 /** Semitones above the root. Of two shapes that fit equally, the earlier is chosen. */
@@ -73,7 +74,7 @@ function countPitchClasses({ pitchClassSeconds }: Beat): number {
 }
 
 function matchChord({ pitchClassSeconds, lowestPitch }: Beat): number[] {
-  const totalSeconds = pitchClassSeconds.reduce((sum, seconds) => sum + seconds);
+  const totalSeconds = getSum(pitchClassSeconds);
   let best = { pitchClasses: CANDIDATE_CHORDS[0], fit: -Infinity };
   for (const pitchClasses of CANDIDATE_CHORDS) {
     let fit = pitchClasses[0] === lowestPitch % 12 ? ROOT_IN_BASS_BONUS : 0;

@@ -47,3 +47,7 @@ function getAddedIntervals(quality: string): number[] {
   if (/(dim|[o°])7|6/.test(quality)) return [9];
   return /ø|(?<!add)(7|9|11|13)/.test(quality) ? [10] : [];
 }
+
+export function transposePitchClass(pitchClass: number, semitones: number): number {
+  return (((pitchClass + semitones) % 12) + 12) % 12;
+}

@@ -4,6 +4,8 @@ import type { Score } from '../score';
 import { readAbc } from './abc/read-abc';
 import { buildScore } from './build-score';
 import { readMidi } from './midi/read-midi';
+import { readMusicXml } from './musicxml/read-musicxml';
+import { readMxl } from './musicxml/read-mxl';
 import { ScoreError } from './score-error';
 import type { Sequence } from './sequence';
 
@@ -11,6 +13,9 @@ const READERS = new Map<string, (bytes: Uint8Array) => Sequence>([
   ['.mid', readMidi],
   ['.midi', readMidi],
   ['.kar', readMidi],
+  ['.musicxml', readMusicXml],
+  ['.xml', readMusicXml],
+  ['.mxl', readMxl],
   ['.abc', readAbc],
 ]);
 

@@ -1,4 +1,5 @@
 import { getEndSeconds, type Note } from '../score';
+import { getMedian } from '../statistics';
 
 /** Notes that start this close together are heard as one chord. */
 const CHORD_SPREAD_SECONDS = 0.035;
@@ -39,7 +40,6 @@ function isCoveredBy(note: Note, heldNote: Note): boolean {
 
 /** Removes the accompaniment that is uncovered while the tune rests. */
 function dropLowNotes(line: Note[]): Note[] {
-  const pitches = line.map((note) => note.pitch).sort((a, b) => a - b);
-  const medianPitch = pitches[Math.floor(pitches.length / 2)];
+  const medianPitch = getMedian(line.map((note) => note.pitch));
   return line.filter((note) => note.pitch >= medianPitch - MAX_DEPTH_SEMITONES);
 }

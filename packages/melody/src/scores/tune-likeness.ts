@@ -1,4 +1,5 @@
 import type { Note } from '../score';
+import { clamp, getMean, getQuantile, getSum } from '../statistics';
 
 export interface TuneCandidate {
   name: string;
@@ -19,6 +20,7 @@ const FEATURE_WEIGHTS = {
   coverage: 3,
   register: 3,
   height: 0.6,
+  narrowRange: 1.5,
   stepwiseMotion: 2,
   noteRate: 2,
   pitchVariety: 2,
@@ -34,16 +36,16 @@ export function rateTuneLikeness(candidate: TuneCandidate, pieceSeconds: number)
   if (candidate.topLine.length < 2) return 0;
   const features = measureFeatures(candidate, pieceSeconds);
   const featureNames = Object.keys(FEATURE_WEIGHTS) as (keyof Features)[];
-  return sumValues(featureNames.map((name) => FEATURE_WEIGHTS[name] * features[name]));
+  return getSum(featureNames.map((name) => FEATURE_WEIGHTS[name] * features[name]));
 }
 
 function measureFeatures(candidate: TuneCandidate, pieceSeconds: number): Features {
   const { name, notes, topLine, syllableCount } = candidate;
   const pitches = topLine.map((note) => note.pitch);
-  const meanPitch = sumValues(pitches) / pitches.length;
+  const meanPitch = getMean(pitches);
   const intervals = listDifferences(pitches).filter((interval) => interval !== 0);
   const onsetGaps = listDifferences(topLine.map((note) => note.startSeconds));
-  const activeSeconds = sumValues(onsetGaps.map((gap) => Math.min(gap, MAX_ONSET_GAP_SECONDS)));
+  const activeSeconds = getSum(onsetGaps.map((gap) => Math.min(gap, MAX_ONSET_GAP_SECONDS)));
   const notesPerSecond = onsetGaps.length / activeSeconds;
   const stepShare = measureShare(intervals, (interval) => Math.abs(interval) <= 2);
   const rhythmChangeShare = measureShare(
@@ -55,6 +57,7 @@ function measureFeatures(candidate: TuneCandidate, pieceSeconds: number): Featur
     coverage: normalize(activeSeconds / pieceSeconds, 0.1, 0.65),
     register: Math.min(normalize(meanPitch, 45, 57), normalize(meanPitch, 94, 80)),
     height: normalize(meanPitch, 52, 80),
+    narrowRange: normalize(getQuantile(pitches, 0.95) - getQuantile(pitches, 0.05), 27, 16),
     stepwiseMotion: normalize(stepShare, 0.1, 0.5),
     noteRate: Math.min(normalize(notesPerSecond, 0.5, 1.3), normalize(notesPerSecond, 8, 4)),
     pitchVariety: normalize(new Set(pitches).size, 1, 6),
@@ -66,11 +69,7 @@ function measureFeatures(candidate: TuneCandidate, pieceSeconds: number): Featur
 
 /** Maps `zeroAt` to 0 and `oneAt` to 1, clamping outside that range. */
 function normalize(value: number, zeroAt: number, oneAt: number): number {
-  return Math.min(1, Math.max(0, (value - zeroAt) / (oneAt - zeroAt)));
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
+  return clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1);
 }
 
 function listDifferences(values: number[]): number[] {

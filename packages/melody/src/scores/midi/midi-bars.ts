@@ -47,6 +47,8 @@ export function layOutBars(
  * in the bar at which long notes and chords start.
  */
 function estimatePickupLength(parts: SequencePart[], barLength: number, end: number): number {
+  // A file that opens with a rest has already padded its pickup to a full bar.
+  if (!parts.some(({ notes }) => notes[0].start < 1 / STEPS_PER_QUARTER)) return 0;
   const stepCount = Math.ceil(barLength * STEPS_PER_QUARTER);
   const weights = new Array<number>(stepCount).fill(0);
   for (const { notes } of parts) {
