@@ -1,0 +1,25 @@
+import { textScaleSchema } from '@anouta/core';
+import { FONT_SIZES, LINE_HEIGHT_RATIO } from '@anouta/mobile';
+import { Dimensions } from 'react-native';
+
+/**
+ * Does what a phone does with its text size setting: reports `fontScale` through Dimensions, and
+ * multiplies each font size by it, up to the text's `maxFontSizeMultiplier`.
+ */
+export function emulateFontScale(fontScale: number): void {
+  Dimensions.get('window').fontScale = fontScale;
+  Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = fontScale;
+  });
+
+  const styleSheet = new CSSStyleSheet();
+  for (const [variant, sizes] of Object.entries(FONT_SIZES)) {
+    for (const textScale of textScaleSchema.options) {
+      const size = Math.min(sizes[textScale] * fontScale, sizes.max);
+      styleSheet.insertRule(
+        `.text-${variant}-${textScale} { font-size: ${size}px; line-height: ${size * LINE_HEIGHT_RATIO}px }`,
+      );
+    }
+  }
+  document.adoptedStyleSheets.push(styleSheet);
+}

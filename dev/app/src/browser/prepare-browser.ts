@@ -1,0 +1,29 @@
+import type { AppServices } from '@anouta/mobile';
+import { emulateBackButton } from './back-button';
+import { browserServices } from './browser-services';
+import { emulateFontScale } from './font-scale';
+import { disableVoiceProcessing, replaceMicrophone } from './microphone';
+
+/**
+ * Makes the browser behave like a phone, and returns the services that it lacks.
+ *
+ * Query parameters:
+ * - `hum=TUNE_ID` records a synthesised hum of that tune in place of the microphone.
+ * - `fontScale=2` emulates the system's text size.
+ * - `api=URL` overrides `defaultApiUrl`.
+ */
+export function prepareBrowser(defaultApiUrl: string): Omit<AppServices, 'appleSignIn'> {
+  const parameters = new URLSearchParams(window.location.search);
+  const apiUrl = parameters.get('api') ?? defaultApiUrl;
+  const tuneId = parameters.get('hum');
+  const fontScale = parameters.get('fontScale');
+
+  if (tuneId) replaceMicrophone(`${apiUrl}/dev/hum/${encodeURIComponent(tuneId)}`);
+  else disableVoiceProcessing();
+  if (fontScale) emulateFontScale(Number(fontScale));
+  emulateBackButton();
+  document.documentElement.style.colorScheme = 'dark';
+  Object.assign(document.body.style, { maxWidth: '480px', margin: '0 auto' });
+
+  return { ...browserServices, apiUrl };
+}

@@ -1,0 +1,68 @@
+const path = require('node:path');
+
+const BACKGROUND_COLOR = '#050505';
+const MICROPHONE_TEXT = {
+  ja: '鼻歌から曲を探したり、歌を教えたりするときにマイクを使います。',
+  en: 'Anouta uses the microphone to find a song from your humming, and to learn songs you teach it.',
+};
+
+/** Absolute, so that another Expo project can extend this configuration. */
+function resolveAsset(fileName) {
+  return path.join(__dirname, 'assets', fileName);
+}
+
+function createLocale(appName, microphoneText) {
+  return {
+    ios: { CFBundleDisplayName: appName, NSMicrophoneUsageDescription: microphoneText },
+    android: { app_name: appName },
+  };
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Anouta',
+  slug: 'anouta',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: resolveAsset('icon.png'),
+  locales: {
+    ja: createLocale('あのうた', MICROPHONE_TEXT.ja),
+    en: createLocale('Anouta', MICROPHONE_TEXT.en),
+  },
+  ios: {
+    bundleIdentifier: 'app.anouta',
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: 'app.anouta',
+    // The cache holds a family's messages, and the server restores all of it after sign-in.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: resolveAsset('mark.png'), backgroundColor: BACKGROUND_COLOR },
+    // Requested by Expo's template or by libraries, for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-apple-authentication',
+    'expo-font',
+    ['expo-audio', { microphonePermission: MICROPHONE_TEXT.en, enableBackgroundPlayback: false }],
+    ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: resolveAsset('mark.png'), imageWidth: 240, backgroundColor: BACKGROUND_COLOR },
+    ],
+  ],
+};

@@ -1,0 +1,73 @@
+import type { Song } from '@anouta/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSongText } from '../hooks/use-song-text';
+import { useIsStackedLayout } from '../hooks/use-text-size';
+import { Icon } from './icon';
+import { Sleeve } from './sleeve';
+import { Text } from './text';
+
+/** Shares of the screen width that leave the last visible sleeve clipped by the edge. */
+const TILE_WIDTH_RATIO = 0.38;
+const STACKED_TILE_WIDTH_RATIO = 0.72;
+/** A wider screen, such as a tablet's, shows more sleeves rather than larger ones. */
+const MAX_PHONE_WIDTH = 440;
+
+interface SongStripProps {
+  songs: Song[];
+  onPressSong: (song: Song) => void;
+}
+
+/** A horizontal row of sleeves that extends over the page's gutters. */
+export function SongStrip({ songs, onPressSong }: SongStripProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const ratio = useIsStackedLayout() ? STACKED_TILE_WIDTH_RATIO : TILE_WIDTH_RATIO;
+  const tileWidth = Math.round(Math.min(width, MAX_PHONE_WIDTH) * ratio);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-gutter"
+      contentContainerClassName="gap-3 px-gutter"
+    >
+      {songs.map((song) => (
+        <SongTile key={song.id} song={song} width={tileWidth} onPress={() => onPressSong(song)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+interface SongTileProps {
+  song: Song;
+  width: number;
+  onPress: () => void;
+}
+
+function SongTile({ song, width, onPress }: SongTileProps): ReactNode {
+  const { t } = useTranslation();
+  const { title, artist } = useSongText(song);
+  const isPlayable = song.previewUrl !== null;
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={isPlayable ? t('player.hasPreview') : undefined}
+      onPress={onPress}
+      className="active:opacity-70"
+      style={{ width }}
+    >
+      <View className="mb-2">
+        <Sleeve song={song} size={width} />
+        {isPlayable && (
+          <View className="absolute bottom-1.5 right-1.5 h-9 w-9 items-center justify-center rounded-full bg-page">
+            <Icon name="volume-2" size={18} />
+          </View>
+        )}
+      </View>
+      <Text variant="caption" color="primary" isBold>
+        {title}
+      </Text>
+      {artist ? <Text variant="caption">{artist}</Text> : null}
+    </Pressable>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTextSize } from '../hooks/use-text-size';
+import { COLORS, type TextColor, type TextVariant } from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  isBold?: boolean;
+}
+
+const VARIANT_DEFAULTS: Record<TextVariant, { color: TextColor; isBold: boolean }> = {
+  display: { color: 'primary', isBold: true },
+  title: { color: 'primary', isBold: true },
+  heading: { color: 'primary', isBold: true },
+  body: { color: 'content', isBold: false },
+  caption: { color: 'secondary', isBold: false },
+  label: { color: 'primary', isBold: true },
+  toolbar: { color: 'primary', isBold: true },
+  tab: { color: 'secondary', isBold: false },
+  person: { color: 'primary', isBold: true },
+};
+
+/** All of the app's text. `className` is for layout: size, colour and weight come from props. */
+export function Text({
+  variant = 'body',
+  color = VARIANT_DEFAULTS[variant].color,
+  isBold = VARIANT_DEFAULTS[variant].isBold,
+  className = '',
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { sizeClassName, maxFontSizeMultiplier } = useTextSize(variant);
+  return (
+    <NativeText
+      className={`max-w-full ${sizeClassName} ${isBold ? 'font-strong' : 'font-regular'} ${className}`}
+      style={[{ color: COLORS[color] }, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      lineBreakStrategyIOS="standard"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/use-announcement';
+import { useToastStore } from '../stores/toast-store';
+import { Icon } from './icon';
+import { Text } from './text';
+
+/** Displays the message of `showToast` at the top, clear of the keyboard. Touches pass through. */
+export function Toast(): ReactNode {
+  const message = useToastStore((toast) => toast.message);
+  const { top } = useSafeAreaInsets();
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <View className="absolute w-full items-center p-3" style={{ top, pointerEvents: 'none' }}>
+      <View
+        role="status"
+        className="max-w-full flex-row items-center gap-3 rounded-dialog bg-content px-4 py-3"
+      >
+        <Icon name="check-circle" color="inverse" />
+        <Text variant="caption" color="inverse" isBold className="shrink">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+export { createApp } from './app';
+export { Button } from './components/button';
+export type { AppServices } from './services/app-services';
+export type { AppleButtonProps, AppleSignInService } from './services/auth/apple-sign-in';
+export type { TokenStore } from './services/auth/token-store';
+export type { BillingService, StoreEntitlement } from './services/billing/billing-service';
+export { deviceServices } from './services/device-services';
+export type { PushService } from './services/push/push-service';
+export type { ClipFileService } from './services/audio/clip-files';
+export type { SharingService } from './services/sharing/sharing-service';
+export { FONT_SIZES, LINE_HEIGHT_RATIO } from './theme';

@@ -1,0 +1,29 @@
+import type { Song } from '@anouta/core';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Sleeve } from '../../components/sleeve';
+import { Text } from '../../components/text';
+import { useSongText } from '../../hooks/use-song-text';
+
+const SLEEVE_HEIGHT_RATIO = 0.24;
+
+export function HeroSection({ song }: { song: Song }): ReactNode {
+  const { height } = useWindowDimensions();
+  const { title, byline } = useSongText(song);
+  return (
+    <View className="items-center gap-4">
+      <Sleeve song={song} size={Math.round(height * SLEEVE_HEIGHT_RATIO)} />
+      <View className="w-full">
+        <Text variant="title" role="heading" className="text-center">
+          {title}
+        </Text>
+        {title !== song.title && <Text className="text-center">{song.title}</Text>}
+        {byline ? (
+          <Text variant="caption" className="text-center">
+            {byline}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}

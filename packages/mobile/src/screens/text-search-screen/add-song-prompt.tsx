@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function AddSongPrompt(_props: { query: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** The device's IANA time zone. */
+export function getTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -1,0 +1,50 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState, type AppStateStatus } from 'react-native';
+import { queryClient } from '../services/api/query-client';
+import { configureAudioSession } from '../services/audio/audio-session';
+import { sessionEnded } from '../services/auth/session-tokens';
+import { logError } from '../services/errors/log-error';
+import {
+  checkConnection,
+  startConnectivityMonitor,
+  useConnectivityStore,
+} from './connectivity-store';
+import { familyDataCleared, waitForHydration } from './persisted-store';
+import { stopPlayback } from './player-store';
+import { refreshDeviceLanguage } from './preferences-store';
+import { refreshAccount, restoreSession, useSessionStore } from './session-store';
+
+/** Connects the stores to device events for the life of the process, and restores the session. */
+export async function startApp(): Promise<void> {
+  await waitForHydration();
+  configureAudioSession('playback').catch(logError);
+  startConnectivityMonitor();
+
+  AppState.addEventListener('change', handleAppStateChange);
+  useConnectivityStore.subscribe(({ isOnline }) => {
+    onlineManager.setOnline(isOnline);
+    if (isOnline) refreshActiveAccount();
+  });
+  sessionEnded.subscribe(stopPlayback);
+  familyDataCleared.subscribe(() => {
+    stopPlayback();
+    queryClient.removeQueries();
+  });
+
+  await restoreSession();
+}
+
+function handleAppStateChange(state: AppStateStatus): void {
+  focusManager.setFocused(state === 'active');
+  // expo-audio would otherwise resume the sound on return, perhaps hours later.
+  if (state === 'background') stopPlayback();
+  if (state === 'active') {
+    refreshDeviceLanguage();
+    checkConnection().catch(logError);
+    refreshActiveAccount();
+  }
+}
+
+function refreshActiveAccount(): void {
+  if (useSessionStore.getState().status === 'active') refreshAccount().catch(logError);
+}
