@@ -1,5 +1,5 @@
 import { type Chord, getEndSeconds, type Note } from '../score';
-import { getSum } from '../statistics';
+import { getMean, getSum } from '../statistics';
 import { type Beat, listBeats } from './beats';
 
 /** Semitones above the root. Of two shapes that fit equally, the earlier is chosen. */
@@ -20,6 +20,8 @@ const CANDIDATE_CHORDS = CHORD_SHAPES.flatMap((shape) =>
 const MISSING_TONE_PENALTY = 0.1;
 const TONE_COUNT_PENALTY = 0.08;
 const ROOT_IN_BASS_BONUS = 0.15;
+/** Parts with fewer chord tones are a countermelody or a bass line, which state no harmony. */
+const MIN_CHORD_TONE_SHARE = 0.8;
 
 /** Names the chords that `accompaniment`, sorted by start time, plays. */
 export function estimateChords(
@@ -28,9 +30,12 @@ export function estimateChords(
   beatsPerBar: number,
 ): Chord[] {
   const chords: Chord[] = [];
+  const chordToneShares: number[] = [];
   for (const span of groupBrokenChords(listBeats(accompaniment, barStartSeconds, beatsPerBar))) {
     if (countPitchClasses(span) < 2) continue;
     const pitchClasses = matchChord(span);
+    const chordToneSeconds = getSum(pitchClasses.map((index) => span.pitchClassSeconds[index]));
+    chordToneShares.push(chordToneSeconds / getSum(span.pitchClassSeconds));
     const previous = chords.at(-1);
     const continuesPrevious =
       previous?.pitchClasses === pitchClasses && span.startSeconds - getEndSeconds(previous) < 1e-6;
@@ -40,7 +45,7 @@ export function estimateChords(
       chords.push({ startSeconds, durationSeconds, pitchClasses });
     }
   }
-  return chords;
+  return getMean(chordToneShares) >= MIN_CHORD_TONE_SHARE ? chords : [];
 }
 
 /** Joins the beats of a bar until they hold a whole triad, as an arpeggio or a lone bass needs. */

@@ -5,3 +5,4 @@ export { fitHarmony } from './harmony-fit';
 export { isScoreFile, readScore } from './read-score';
 export { ScoreError } from './score-error';
 export { SCORE_LIMITS } from './score-limits';
+export { createTuneOutline, isSameTune, type TuneOutline } from './tune-comparison';

@@ -51,7 +51,9 @@ function mergeParts(parts: WrittenPart[]): WrittenBar[] {
     ...stack[0],
     length: stack.reduce((length, bar) => Math.max(length, bar.length), 0),
     notes: stack.flatMap((bar) => bar.notes),
-    chordChanges: stack.flatMap((bar) => bar.chordChanges),
+    chordChanges: stack.flatMap((bar) =>
+      bar.chordChanges.map((change) => ({ ...change, start: Math.min(change.start, bar.length) })),
+    ),
     tempoChanges: stack.flatMap((bar) => bar.tempoChanges),
     marks: stack.flatMap((bar) => bar.marks),
   }));
