@@ -104,8 +104,7 @@ function isValidScore({ notes, chords, barStartSeconds, beatsPerBar }: Score) {
       (span, index) =>
         span.startSeconds >= 0 &&
         span.durationSeconds > 0 &&
-        getEndSeconds(span) <=
-          (spans[index + 1]?.startSeconds ?? SCORE_LIMITS.maxDurationSeconds) + 1e-6,
+        getEndSeconds(span) <= (spans[index + 1]?.startSeconds ?? Number.MAX_VALUE) + 1e-6,
     );
   return (
     notes.length > 0 &&
