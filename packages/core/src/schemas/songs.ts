@@ -18,7 +18,8 @@ export type Genre = z.infer<typeof genreSchema>;
 
 export const songYearSchema = z.int().min(LIMITS.minSongYear).max(LIMITS.maxSongYear);
 
-export const songSchema = z.object({
+/** What names a song. It has no URLs, which depend on the host that a client calls. */
+export const songSummarySchema = z.object({
   id: z.string(),
   title: z.string(),
   /** English or romanised. */
@@ -28,6 +29,10 @@ export const songSchema = z.object({
   artistEn: z.string().nullable(),
   year: z.number().nullable(),
   genre: genreSchema,
+});
+export type SongSummary = z.infer<typeof songSummarySchema>;
+
+export const songSchema = songSummarySchema.extend({
   previewUrl: z.string().nullable(),
   artworkUrl: z.string().nullable(),
   /** Whether the catalog holds a score of it. A family's takes do not count. */

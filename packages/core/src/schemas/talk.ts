@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { reactionSchema } from './album';
 import { authorSchema, createTextSchema, pageQuerySchema, uuidSchema } from './common';
-import { songSchema } from './songs';
+import { songSummarySchema } from './songs';
 
 export const messageTextSchema = createTextSchema(1, LIMITS.maxMessageLength);
 
@@ -24,7 +24,7 @@ export const talkPostSchema = z.object({
   text: z.string(),
   forPersonMode: z.boolean(),
   reaction: reactionSchema.nullable(),
-  song: songSchema.nullable(),
+  song: songSummarySchema.nullable(),
   createdAt: z.string(),
 });
 export type TalkPost = z.infer<typeof talkPostSchema>;

@@ -1,0 +1,5 @@
+export interface TextGenerator {}
+
+export function createChatTextGenerator(_model: { url: string; name: string }): TextGenerator {
+  return {};
+}

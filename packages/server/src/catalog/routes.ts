@@ -1,0 +1,8 @@
+import type { ServerContext, Subsystems } from '../context';
+import type { HttpApp } from '../http/http-app';
+
+export function registerCatalogRoutes(
+  _app: HttpApp,
+  _context: ServerContext,
+  _subsystems: Subsystems,
+): void {}

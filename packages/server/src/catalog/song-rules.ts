@@ -1,0 +1,16 @@
+import type { Song } from '@anouta/core';
+import type { Member } from '../accounts/caller';
+import type { Database } from '../database/connection';
+import { ApiError } from '../http/api-error';
+import { findSongs } from './song-queries';
+
+/** Another family's song gives the same 404 as an unknown id. */
+export async function requireSong(
+  database: Database,
+  member: Member,
+  songId: string,
+): Promise<Song> {
+  const song = (await findSongs(database, member, [songId])).get(songId);
+  if (!song) throw new ApiError('song_not_found', `No song has the id "${songId}".`);
+  return song;
+}

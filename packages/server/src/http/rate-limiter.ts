@@ -1,0 +1,65 @@
+import type pg from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { computeKeyedHash } from '../accounts/signing';
+import { ApiError } from './api-error';
+
+const MINUTE = 60;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+
+/** `points` per `duration` seconds. Limits by IP address are high, as a care home shares one. */
+export const RATE_LIMITS = {
+  requestsPerUser: { points: 3000, duration: MINUTE },
+  messagesPerUser: { points: 120, duration: MINUTE },
+  codesPerEmail: { points: 5, duration: 10 * MINUTE },
+  dailyCodesPerEmail: { points: 20, duration: DAY },
+  codesPerIp: { points: 300, duration: 10 * MINUTE },
+  signInFailuresPerIp: { points: 300, duration: 10 * MINUTE },
+  inviteFailuresPerUser: { points: 10, duration: HOUR },
+  inviteFailuresPerIp: { points: 100, duration: HOUR },
+};
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+
+export interface RateLimiter {
+  /** Throws `rate_limited` once `key` is past the limit. */
+  consume(name: RateLimitName, key: string): Promise<void>;
+  /** Returns one consumed point, for limits that count only some outcomes. */
+  refund(name: RateLimitName, key: string): Promise<void>;
+}
+
+/** Counts in PostgreSQL, so that all servers share the limits. Keys are stored hashed. */
+export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
+  const limiters = Object.fromEntries(
+    Object.entries(RATE_LIMITS).map(([name, limit]) => [
+      name,
+      new RateLimiterPostgres({
+        ...limit,
+        keyPrefix: name,
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+      }),
+    ]),
+  );
+  return {
+    async consume(name, key) {
+      try {
+        await limiters[name].consume(computeKeyedHash(secret, 'rate-limit', key));
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        const retryAfterSeconds = Math.max(1, Math.ceil(error.msBeforeNext / 1000));
+        throw new ApiError(
+          'rate_limited',
+          `The rate limit ${name} is exceeded.`,
+          retryAfterSeconds,
+        );
+      }
+    },
+    async refund(name, key) {
+      await limiters[name].reward(computeKeyedHash(secret, 'rate-limit', key));
+    },
+  };
+}

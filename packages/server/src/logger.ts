@@ -1,0 +1,22 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export type { Logger };
+
+/** Log errors as `logger.error({ err }, 'fixed text')`, so that they pass `serializeError`. */
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino(
+    { level, base: { pid: process.pid }, serializers: { err: serializeError } },
+    destination,
+  );
+}
+
+/** Omits the message: PostgreSQL and SMTP errors quote addresses and users' text in it. */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const frames = error.stack?.replace(error.message, '').split('\n').slice(1) ?? [];
+  return {
+    type: error.constructor.name,
+    code: (error as NodeJS.ErrnoException).code,
+    stack: frames.map((frame) => frame.trim()),
+  };
+}

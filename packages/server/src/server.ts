@@ -1,0 +1,55 @@
+import { startCardQueue } from './cards/card-queue';
+import { startCatalog } from './catalog/live-catalog';
+import type { ServerContext, ServerServices } from './context';
+import { createDatabase, createPool } from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import { createHttpApp, type HttpApp } from './http/http-app';
+import { createRateLimiter } from './http/rate-limiter';
+import { startPreviews } from './previews/preview-service';
+import { startRealtime } from './realtime/realtime';
+import { scheduleCleanup } from './retention';
+import { registerRoutes } from './routes';
+import { startRecognizer } from './search/recognizer';
+import type { Settings } from './settings';
+
+export interface Server {
+  app: HttpApp;
+  context: ServerContext;
+  /** Starts to accept requests, and resolves to the server's URL. */
+  listen(): Promise<string>;
+  /** Finishes the requests in progress, then releases every resource. */
+  stop(): Promise<void>;
+}
+
+/** Migrates the database, loads the catalog and starts the workers. */
+export async function createServer(settings: Settings, services: ServerServices): Promise<Server> {
+  const { logger, getNow } = services;
+  const pool = createPool(settings.databaseUrl, logger);
+  const database = createDatabase(pool);
+  await migrateDatabase(database);
+
+  const app = await createHttpApp(settings, logger);
+  const realtime = await startRealtime(app.server, { settings, database, getNow }, logger);
+  const rateLimiter = createRateLimiter(pool, settings.tokenSecret);
+  const context: ServerContext = { ...services, settings, database, realtime, rateLimiter };
+
+  const previews = await startPreviews(context);
+  const [catalog, cardQueue] = await Promise.all([startCatalog(context), startCardQueue(context)]);
+  const recognizer = await startRecognizer(context, catalog);
+  const stopCleanup = scheduleCleanup(context);
+  registerRoutes(app, context, { catalog, recognizer, previews, cardQueue });
+
+  return {
+    app,
+    context,
+    listen: () => app.listen({ host: settings.host, port: settings.port }),
+    async stop() {
+      stopCleanup();
+      realtime.drain();
+      await app.close();
+      await Promise.all([recognizer.stop(), previews.stop(), cardQueue.stop(), catalog.stop()]);
+      await realtime.stop();
+      await database.destroy();
+    },
+  };
+}

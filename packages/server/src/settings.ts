@@ -1,0 +1,97 @@
+import { availableParallelism } from 'node:os';
+import { z } from 'zod';
+
+/** The address that `npm run dev`, `npm test` and the operator's commands use by default. */
+export const LOCAL_DATABASE_URL = 'postgres://anouta:anouta@127.0.0.1:5432/anouta';
+
+const MIN_SECRET_LENGTH = 32;
+
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    SMTP_URL: z.string().regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL'),
+    TOKEN_SECRET: z
+      .string()
+      .min(MIN_SECRET_LENGTH, `must be at least ${MIN_SECRET_LENGTH} characters`),
+    PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: httpUrlSchema.optional(),
+    TRUSTED_PROXIES: z.string().optional(),
+    CORS_ORIGINS: z.string().optional(),
+    MAIL_FROM: z.string().default('Anouta <no-reply@localhost>'),
+    APPLE_BUNDLE_ID: z.string().default('app.anouta'),
+    TEXT_MODEL_URL: httpUrlSchema.optional(),
+    TEXT_MODEL: z.string().optional(),
+    // One core stays free for the event loop and PostgreSQL.
+    RECOGNITION_WORKERS: z.coerce
+      .number('must be a number')
+      .int()
+      .min(1)
+      .default(Math.max(1, availableParallelism() - 1)),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  })
+  .refine((values) => Boolean(values.TEXT_MODEL_URL) === Boolean(values.TEXT_MODEL), {
+    path: ['TEXT_MODEL_URL'],
+    error: 'and TEXT_MODEL must be set together',
+  });
+
+export interface Settings {
+  databaseUrl: string;
+  smtpUrl: string;
+  tokenSecret: string;
+  port: number;
+  host: string;
+  publicUrl: string | undefined;
+  trustedProxies: string[];
+  corsOrigins: string[];
+  mailFrom: string;
+  appleBundleId: string;
+  textModel: { url: string; name: string } | undefined;
+  recognitionWorkerCount: number;
+  logLevel: string;
+}
+
+export class SettingsError extends Error {}
+
+/** Throws a SettingsError that names every missing or invalid variable. */
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value);
+  const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries), {
+    error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
+  });
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      ({ path, message }) => `${path.join('.')} ${message}.`,
+    );
+    throw new SettingsError(problems.join('\n'));
+  }
+  const values = result.data;
+  return {
+    databaseUrl: values.DATABASE_URL,
+    smtpUrl: values.SMTP_URL,
+    tokenSecret: values.TOKEN_SECRET,
+    port: values.PORT,
+    host: values.HOST,
+    publicUrl: values.PUBLIC_URL?.replace(/\/$/, ''),
+    trustedProxies: splitList(values.TRUSTED_PROXIES),
+    corsOrigins: splitList(values.CORS_ORIGINS),
+    mailFrom: values.MAIL_FROM,
+    appleBundleId: values.APPLE_BUNDLE_ID,
+    textModel:
+      values.TEXT_MODEL_URL && values.TEXT_MODEL
+        ? { url: values.TEXT_MODEL_URL, name: values.TEXT_MODEL }
+        : undefined,
+    recognitionWorkerCount: values.RECOGNITION_WORKERS,
+    logLevel: values.LOG_LEVEL,
+  };
+}
+
+export function getDatabaseUrl(): string {
+  return process.env.DATABASE_URL || LOCAL_DATABASE_URL;
+}
+
+function splitList(text = ''): string[] {
+  return text.split(/[\s,]+/).filter(Boolean);
+}
