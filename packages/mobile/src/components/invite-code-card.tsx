@@ -19,7 +19,7 @@ export function InviteCodeCard({ children }: { children?: ReactNode }): ReactNod
   const errorMessage = useErrorMessage(shareCode.error);
   return (
     <Card icon="user-plus" title={t('invite.title')} description={t('invite.description')}>
-      <Text variant="title" selectable className="text-center tracking-[3px]">
+      <Text variant="title" selectable className="text-center">
         {inviteCode}
       </Text>
       <Button

@@ -12,7 +12,7 @@ export function PlayButton({ track }: { track: Track }): ReactNode {
   const { isActive, isLoading, togglePlayback } = useTrackPlayback(track);
   return (
     <IconButton
-      icon={isActive ? 'square' : 'play'}
+      icon={isActive ? 'stop' : 'play'}
       label={t(isActive ? 'player.stop' : 'player.play')}
       accessibilityLabel={t(isActive ? 'player.stopSong' : 'player.playSong', { title })}
       isFilled={isActive}

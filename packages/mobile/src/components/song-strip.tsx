@@ -9,7 +9,7 @@ import { Sleeve } from './sleeve';
 import { Text } from './text';
 
 /** Shares of the screen width that leave the last visible sleeve clipped by the edge. */
-const TILE_WIDTH_RATIO = 0.38;
+const TILE_WIDTH_RATIO = 0.4;
 const STACKED_TILE_WIDTH_RATIO = 0.72;
 /** A wider screen, such as a tablet's, shows more sleeves rather than larger ones. */
 const MAX_PHONE_WIDTH = 440;

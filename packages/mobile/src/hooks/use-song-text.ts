@@ -15,6 +15,5 @@ export function useSongText(song: Song): SongText {
   const isEnglish = useLanguage() === 'en';
   const title = (isEnglish && song.titleEn) || song.title;
   const artist = (isEnglish && song.artistEn) || song.artist;
-  const year = song.year === null ? '' : t('year', { year: song.year });
-  return { title, artist, byline: [artist, year].filter(Boolean).join(t('separator')) };
+  return { title, artist, byline: [artist, song.year].filter(Boolean).join(t('separator')) };
 }

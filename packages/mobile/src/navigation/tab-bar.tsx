@@ -66,7 +66,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className="min-h-target flex-1 items-center pb-1.5 pt-2.5 active:opacity-70"
+      className="min-h-target min-w-[22%] grow items-center pb-1.5 pt-2.5 active:opacity-70"
     >
       <Icon name={TAB_ICONS[name]} color={color} />
       <Text variant="tab" color={color} isBold={isSelected}>

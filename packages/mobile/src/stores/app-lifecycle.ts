@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState, type AppStateStatus } from 'react-native';
+import { familyAccessLost } from '../services/api/api-client';
 import { queryClient } from '../services/api/query-client';
 import { configureAudioSession } from '../services/audio/audio-session';
 import { sessionEnded } from '../services/auth/session-tokens';
@@ -25,6 +26,7 @@ export async function startApp(): Promise<void> {
     onlineManager.setOnline(isOnline);
     if (isOnline) refreshActiveAccount();
   });
+  familyAccessLost.subscribe(refreshActiveAccount);
   sessionEnded.subscribe(stopPlayback);
   familyDataCleared.subscribe(() => {
     stopPlayback();

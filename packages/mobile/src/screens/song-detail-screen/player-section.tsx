@@ -33,7 +33,7 @@ function PreviewPlayer({ track }: { track: Track }): ReactNode {
       </View>
       <Button
         label={t(isActive ? 'stopPreview' : 'playPreview')}
-        icon={isActive ? 'square' : 'play'}
+        icon={isActive ? 'stop' : 'play'}
         onPress={togglePlayback}
       />
       {isOnline ? (

@@ -7,7 +7,7 @@ const SIZE_TO_HEIGHT_RATIO = 0.2;
 /** Back to front. `offset` is a share of the sleeve's size. */
 const SLEEVES = [
   { seed: 57, year: 1958, offset: -0.56, rotate: '-10deg', scale: 0.8 },
-  { seed: 45, year: 1972, offset: 0.56, rotate: '10deg', scale: 0.8 },
+  { seed: 45, year: null, offset: 0.56, rotate: '10deg', scale: 0.8 },
   { seed: 0, year: 1964, offset: 0, rotate: '0deg', scale: 1 },
 ];
 

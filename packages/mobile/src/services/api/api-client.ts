@@ -8,7 +8,11 @@ import {
   refreshAccessToken,
 } from '../auth/session-tokens';
 import { getFailureReason } from '../errors/app-error';
+import { createEmitter } from '../events/emitter';
 import { sendPublicRequest } from './http-client';
+
+/** Fires when the server says that the user has no family, as it does after a removal. */
+export const familyAccessLost = createEmitter();
 
 /**
  * Sends a request as the signed-in user, and once more with a refreshed token if the access
@@ -42,7 +46,9 @@ async function sendWithToken<Body>(config: AxiosRequestConfig, token: string): P
     return body;
   } catch (error) {
     assertSessionVersion(sessionVersion);
-    if (getFailureReason(error) === 'session_ended') await endSession();
+    const reason = getFailureReason(error);
+    if (reason === 'session_ended') await endSession();
+    if (reason === 'family_required') familyAccessLost.emit();
     throw error;
   }
 }
