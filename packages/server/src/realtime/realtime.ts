@@ -1,11 +1,10 @@
 import type { Server as HttpServer } from 'node:http';
 import type { FamilyEvents } from '@anouta/core';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import type { SessionContext } from '../accounts/session-rules';
 import { ApiError } from '../http/api-error';
 import type { Logger } from '../logger';
-import { createAdapterPool, waitUntilListening } from './adapter-pool';
+import { attachAdapter, createAdapterPool } from './postgres-adapter';
 import { authenticateSocket, disconnectStaleSockets } from './socket-access';
 import { closeTransports, startSocketMonitor } from './socket-monitor';
 import type { SocketServer } from './socket-server';
@@ -40,8 +39,7 @@ export async function startRealtime(
   });
   const monitor = startSocketMonitor(io, context.database, logError);
   const pool = createAdapterPool(context.settings.databaseUrl, logger, monitor.reportMissedEvents);
-  io.adapter(createAdapter(pool, { errorHandler: logError }));
-  await waitUntilListening(pool);
+  await attachAdapter(io, pool, logError);
 
   io.use((socket, next) => {
     authenticateSocket(context, socket).then(

@@ -1,7 +1,9 @@
 import { once } from 'node:events';
+import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import { createPool } from '../database/connection';
 import type { Logger } from '../logger';
+import type { SocketServer } from './socket-server';
 
 /** One connection listens and one publishes. A single publisher keeps events in order. */
 const CONNECTION_COUNT = 2;
@@ -29,8 +31,18 @@ export function createAdapterPool(
   return pool;
 }
 
-/** Resolves when the adapter's first connection has run LISTEN. Closing it earlier would hang. */
-export async function waitUntilListening(pool: pg.Pool): Promise<void> {
-  const [client] = await once(pool, 'connect');
-  await once(client, 'drain');
+/**
+ * Resolves once the adapter is listening. An adapter that is closed before then keeps its
+ * connection, and `pool.end()` never returns.
+ */
+export async function attachAdapter(
+  io: SocketServer,
+  pool: pg.Pool,
+  errorHandler: (error: unknown) => void,
+): Promise<void> {
+  // With one idle connection in the pool, the first to be acquired is the adapter's listener.
+  (await pool.connect()).release();
+  io.adapter(createAdapter(pool, { errorHandler }));
+  const [listener] = await once(pool, 'acquire');
+  await once(listener, 'drain');
 }
