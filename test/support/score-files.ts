@@ -2,6 +2,12 @@ import { type MidiEvent, writeMidi } from 'midi-file';
 
 const TICKS_PER_QUARTER = 480;
 
+/** ABC bodies of two tunes that are unlike each other and the built-in ones. */
+export const TEST_TUNES = {
+  march: 'C A F B | G2 D E | c3/2 ^F/ G E | A2 D2 | B, G E c | A3/2 F/ D B | G ^C D A | C4 |',
+  lament: 'e2 _B A | F3 ^G | A/ _e/ d c ^F | G3 _B, | D2 _A G | _E3 c | B/ G/ _D F E | A,4 |',
+};
+
 /** Positions and lengths are in quarter notes. */
 export interface MidiNote {
   start: number;

@@ -1,8 +1,37 @@
+import { songParamsSchema } from '@anouta/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext, Subsystems } from '../context';
 import type { HttpApp } from '../http/http-app';
+import { sendMedia } from '../http/send-media';
+import { getArtwork, getPreview, type SongMedia } from './media-rules';
+
+/** An import can replace the media behind an unchanged URL. */
+const CACHE_CONTROL = 'public, max-age=600';
 
 export function registerPreviewRoutes(
-  _app: HttpApp,
-  _context: ServerContext,
-  _subsystems: Subsystems,
-): void {}
+  app: HttpApp,
+  { database }: ServerContext,
+  { previews }: Subsystems,
+): void {
+  app.get('/songs/:id/preview', {
+    schema: { summary: "A song's 30-second preview", params: songParamsSchema, security: [] },
+    handler: async (request, reply) =>
+      sendSongMedia(request, reply, await getPreview(database, previews, request.params.id)),
+  });
+
+  app.get('/songs/:id/artwork', {
+    schema: { summary: "A song's imported artwork", params: songParamsSchema, security: [] },
+    handler: async (request, reply) =>
+      sendSongMedia(request, reply, await getArtwork(database, request.params.id)),
+  });
+}
+
+function sendSongMedia(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  media: SongMedia,
+): FastifyReply {
+  return 'url' in media
+    ? reply.redirect(media.url)
+    : sendMedia(request, reply, media, CACHE_CONTROL);
+}
