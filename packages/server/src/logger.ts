@@ -2,6 +2,8 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 
 export type { Logger };
 
+const STACK_FRAME = /(?<=^ +)at .+/gm;
+
 /** Log errors as `logger.error({ err }, 'fixed text')`, so that they pass `serializeError`. */
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino(
@@ -13,10 +15,11 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
 /** Omits the message: PostgreSQL and SMTP errors quote addresses and users' text in it. */
 function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
-  const frames = error.stack?.replace(error.message, '').split('\n').slice(1) ?? [];
+  const { code, responseCode } = error as Error & { code?: string; responseCode?: number };
   return {
     type: error.constructor.name,
-    code: (error as NodeJS.ErrnoException).code,
-    stack: frames.map((frame) => frame.trim()),
+    code,
+    smtpStatus: responseCode,
+    stack: error.stack?.replace(error.message, '').match(STACK_FRAME),
   };
 }

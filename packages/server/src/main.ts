@@ -13,6 +13,11 @@ try {
   const server = await createServer(settings, services);
   await server.listen();
   stopOnSignal(server.stop);
+  // Node's own report would print the error's message, which can quote a user's text.
+  process.on('uncaughtException', (err) => {
+    services.logger.fatal({ err }, 'uncaught exception');
+    process.exit(1);
+  });
 } catch (error) {
   exitOnStartupError(error);
 }

@@ -11,14 +11,19 @@ export async function deleteExpiredRecords(database: Database, now: Date): Promi
   await database.deleteFrom('sessions').where('expiresAt', '<', now).execute();
   await database.deleteFrom('rateLimits').where('expire', '<', String(now.getTime())).execute();
   await database.deleteFrom('tombstones').where('deletedAt', '<', cutoff).execute();
+  await database.deleteFrom('searchEvents').where('createdAt', '<', cutoff).execute();
 }
 
-/** Every server runs it: the deletes are idempotent. Returns a function that stops it. */
-export function scheduleCleanup({ database, getNow, logger }: ServerContext): () => void {
-  const timer = setInterval(() => {
+/** Runs now and then hourly, on every server. Returns a function that stops it. */
+export function scheduleCleanup({ database, getNow, logger }: ServerContext): () => Promise<void> {
+  const runCleanup = (): Promise<void> =>
     deleteExpiredRecords(database, getNow()).catch((err: unknown) =>
       logger.warn({ err }, 'deleting expired records failed'),
     );
-  }, CLEANUP_INTERVAL_MS);
-  return () => clearInterval(timer);
+  let latestRun = runCleanup();
+  const timer = setInterval(() => (latestRun = runCleanup()), CLEANUP_INTERVAL_MS);
+  return () => {
+    clearInterval(timer);
+    return latestRun;
+  };
 }

@@ -1,8 +1,8 @@
 import { startCardQueue } from './cards/card-queue';
 import { startCatalog } from './catalog/live-catalog';
 import type { ServerContext, ServerServices } from './context';
-import { createDatabase, createPool } from './database/connection';
-import { migrateDatabase } from './database/migrate';
+import { createDatabase, createPool, QUERY_TIMEOUT_CONFIG } from './database/connection';
+import { prepareDatabase } from './database/prepare-database';
 import { createHttpApp, type HttpApp } from './http/http-app';
 import { createRateLimiter } from './http/rate-limiter';
 import { startPreviews } from './previews/preview-service';
@@ -24,9 +24,9 @@ export interface Server {
 /** Migrates the database, loads the catalog and starts the workers. */
 export async function createServer(settings: Settings, services: ServerServices): Promise<Server> {
   const { logger, getNow } = services;
-  const pool = createPool(settings.databaseUrl, logger);
+  await prepareDatabase(settings.databaseUrl, logger);
+  const pool = createPool(settings.databaseUrl, logger, QUERY_TIMEOUT_CONFIG);
   const database = createDatabase(pool);
-  await migrateDatabase(database);
 
   const app = await createHttpApp(settings, logger);
   const realtime = await startRealtime(app.server, { settings, database, getNow }, logger);
@@ -44,11 +44,10 @@ export async function createServer(settings: Settings, services: ServerServices)
     context,
     listen: () => app.listen({ host: settings.host, port: settings.port }),
     async stop() {
-      stopCleanup();
       realtime.drain();
       await app.close();
       await Promise.all([recognizer.stop(), previews.stop(), cardQueue.stop(), catalog.stop()]);
-      await realtime.stop();
+      await Promise.all([realtime.stop(), stopCleanup()]);
       await database.destroy();
     },
   };

@@ -6,7 +6,20 @@ import type { Tables } from './tables';
 /** A connection pool or a transaction. Identifiers are camelCase here and snake_case in SQL. */
 export type Database = Kysely<Tables>;
 
+/** For pools that serve requests: a stalled database gives 503 before the app's own timeout. */
+export const QUERY_TIMEOUT_CONFIG: pg.PoolConfig = {
+  statement_timeout: 9000,
+  query_timeout: 10_000,
+  // Only in pipeline mode does node-postgres close the connection of a query that has timed out.
+  // Otherwise the connection returns to the pool blocked, and possibly inside a transaction.
+  pipeline: true,
+  // Releases the family locks of a server that has frozen or lost its network.
+  idle_in_transaction_session_timeout: 30_000,
+};
+
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Detects a dead idle connection. The operating system's default is two hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const NETWORK_ERROR_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',
@@ -14,20 +27,29 @@ const NETWORK_ERROR_CODES = [
   'ETIMEDOUT',
   'ENOTFOUND',
   'EHOSTUNREACH',
+  'ENETUNREACH',
   'EAI_AGAIN',
 ];
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_SQLSTATE = /^(08|53|57P)/;
+/**
+ * SQLSTATE: connection exception, read-only standby, idle transaction timeout, deadlock,
+ * insufficient resources, and operator intervention, which includes the statement timeout.
+ */
+const UNAVAILABLE_SQLSTATE = /^(08|25006|25P03|40P01|53|57)/;
 /** node-postgres gives these errors no code. */
 const LOST_CONNECTION_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|Query read timeout)/;
 
-export function createPool(databaseUrl: string, logger: Logger, maxConnections = 10): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  config: pg.PoolConfig = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    ...config,
   });
   // An 'error' event without a listener ends the process. The pool emits it for idle clients,
   // and a checked-out client emits its own.

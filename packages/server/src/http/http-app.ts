@@ -10,6 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Settings } from '../settings';
 import { ApiError } from './api-error';
+import { drainConnectionsOnClose } from './connection-drain';
 import { handleError } from './error-handler';
 import { registerOpenApi } from './open-api';
 
@@ -47,6 +48,10 @@ export async function createHttpApp(
   app.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No ${request.method} route has this path.`);
   });
+  app.addHook('onRequest', async (_request, reply) => {
+    // Without it, iOS keeps family data in its HTTP cache after sign-out. Media routes override it.
+    reply.header('cache-control', 'no-store');
+  });
   app.addHook('onResponse', async (request, reply) => {
     const { method, routeOptions } = request;
     const durationMs = Math.round(reply.elapsedTime);
@@ -56,6 +61,7 @@ export async function createHttpApp(
     );
   });
 
+  drainConnectionsOnClose(app);
   if (settings.corsOrigins.length > 0) {
     await app.register(cors, {
       origin: settings.corsOrigins,

@@ -6,10 +6,11 @@ import { ApiError } from '../http/api-error';
 import type { Logger } from '../logger';
 import { attachAdapter, createAdapterPool } from './postgres-adapter';
 import { authenticateSocket, disconnectStaleSockets } from './socket-access';
-import { closeTransports, startSocketMonitor } from './socket-monitor';
 import type { SocketServer } from './socket-server';
 
 const MAX_HANDSHAKE_BYTES = 4096;
+/** The check covers a disconnect order that was lost with a server or a database connection. */
+const ACCESS_CHECK_INTERVAL_MS = 5000;
 
 export interface Realtime {
   /** Reaches the family's sockets on every server. Call it after the transaction has committed. */
@@ -34,12 +35,17 @@ export async function startRealtime(
   let isDraining = false;
   const io: SocketServer = new Server(httpServer, {
     serveClient: false,
+    // HTTP long-polling would need sticky sessions.
+    transports: ['websocket'],
     maxHttpBufferSize: MAX_HANDSHAKE_BYTES,
     allowRequest: (_request, callback) => callback(null, !isDraining),
   });
-  const monitor = startSocketMonitor(io, context.database, logError);
-  const pool = createAdapterPool(context.settings.databaseUrl, logger, monitor.reportMissedEvents);
+  // NOTIFY has no replay. After an outage, clients reconnect and therefore refetch what they missed.
+  const pool = createAdapterPool(context.settings.databaseUrl, logger, () => closeTransports(io));
   await attachAdapter(io, pool, logError);
+  const accessCheckTimer = setInterval(() => {
+    disconnectStaleSockets(context.database, [...io.sockets.sockets.values()]).catch(logError);
+  }, ACCESS_CHECK_INTERVAL_MS);
 
   io.use((socket, next) => {
     authenticateSocket(context, socket).then(
@@ -67,9 +73,16 @@ export async function startRealtime(
       closeTransports(io);
     },
     async stop() {
-      monitor.stop();
+      clearInterval(accessCheckTimer);
+      // Queues behind the events that are still unpublished, which `pool.end()` would drop.
+      await pool.query('select 1').catch(logError);
       await io.close();
       await pool.end();
     },
   };
+}
+
+/** Unlike `socket.disconnect()`, a closed transport makes the client reconnect by itself. */
+function closeTransports(io: SocketServer): void {
+  for (const socket of io.sockets.sockets.values()) socket.conn.close();
 }
