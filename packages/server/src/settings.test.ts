@@ -15,6 +15,9 @@ test('every missing setting is named, and an empty one counts as missing', () =>
 
 test.each([
   [{ TOKEN_SECRET: 'short' }, 'TOKEN_SECRET must be at least 32 characters.'],
+  [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES must list IP addresses or CIDR ranges'],
+  [{ TRUSTED_PROXIES: '0.0.0.0/0' }, 'TRUSTED_PROXIES must list IP addresses or CIDR ranges'],
+  [{ SMTP_URL: 'smtp://user:ab/cd@localhost' }, 'SMTP_URL must have a percent-encoded password.'],
   [{ PORT: 'eighty' }, 'PORT must be a number.'],
   [{ TEXT_MODEL: 'model' }, 'TEXT_MODEL_URL and TEXT_MODEL must be set together.'],
 ])('%j is refused with its cause', (overrides, expectedMessage) => {
@@ -27,5 +30,14 @@ test('by default the server listens on loopback and trusts no proxy or origin', 
     port: 3000,
     trustedProxies: [],
     corsOrigins: [],
+  });
+});
+
+test('a carriage return, capitals and a trailing slash are normalised', () => {
+  const overrides = { HOST: '::1\r', LOG_LEVEL: 'WARN', CORS_ORIGINS: 'http://localhost:8081/' };
+  expect(readSettings({ ...VALID_ENVIRONMENT, ...overrides })).toMatchObject({
+    host: '::1',
+    logLevel: 'warn',
+    corsOrigins: ['http://localhost:8081'],
   });
 });

@@ -8,17 +8,41 @@ const MIN_SECRET_LENGTH = 32;
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 
+const proxySchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+/** An unescaped `/` or `#` in a password would turn the user name into the host name. */
+const UNESCAPED_PASSWORD = /^\w+:\/\/[^@/?#]*:[^@?]*[/#][^@?]*@/;
+
+function createConnectionUrlSchema(protocol: RegExp, protocolMessage: string): z.ZodString {
+  return z
+    .string()
+    .regex(protocol, protocolMessage)
+    .refine((url) => !UNESCAPED_PASSWORD.test(url), 'must have a percent-encoded password');
+}
+
 const environmentSchema = z
   .object({
-    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
-    SMTP_URL: z.string().regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL'),
+    DATABASE_URL: createConnectionUrlSchema(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    SMTP_URL: createConnectionUrlSchema(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL'),
     TOKEN_SECRET: z
       .string()
       .min(MIN_SECRET_LENGTH, `must be at least ${MIN_SECRET_LENGTH} characters`),
     PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: httpUrlSchema.optional(),
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: z
+      .string()
+      .refine(
+        (text) => splitList(text).every(isProxyRange),
+        'must list IP addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8',
+      )
+      .optional(),
     CORS_ORIGINS: z.string().optional(),
     MAIL_FROM: z.string().default('Anouta <no-reply@localhost>'),
     APPLE_BUNDLE_ID: z.string().default('app.anouta'),
@@ -30,7 +54,11 @@ const environmentSchema = z
       .int()
       .min(1)
       .default(Math.max(1, availableParallelism() - 1)),
-    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+    LOG_LEVEL: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info'))
+      .default('info'),
   })
   .refine((values) => Boolean(values.TEXT_MODEL_URL) === Boolean(values.TEXT_MODEL), {
     path: ['TEXT_MODEL_URL'],
@@ -57,7 +85,9 @@ export class SettingsError extends Error {}
 
 /** Throws a SettingsError that names every missing or invalid variable. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value);
+  const nonEmptyEntries = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
   const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries), {
     error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
   });
@@ -74,9 +104,9 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     tokenSecret: values.TOKEN_SECRET,
     port: values.PORT,
     host: values.HOST,
-    publicUrl: values.PUBLIC_URL?.replace(/\/$/, ''),
+    publicUrl: values.PUBLIC_URL && removeTrailingSlash(values.PUBLIC_URL),
     trustedProxies: splitList(values.TRUSTED_PROXIES),
-    corsOrigins: splitList(values.CORS_ORIGINS),
+    corsOrigins: splitList(values.CORS_ORIGINS).map(removeTrailingSlash),
     mailFrom: values.MAIL_FROM,
     appleBundleId: values.APPLE_BUNDLE_ID,
     textModel:
@@ -94,4 +124,13 @@ export function getDatabaseUrl(): string {
 
 function splitList(text = ''): string[] {
   return text.split(/[\s,]+/).filter(Boolean);
+}
+
+function removeTrailingSlash(url: string): string {
+  return url.replace(/\/$/, '');
+}
+
+/** A /0 range would let every client choose its own address. */
+function isProxyRange(range: string): boolean {
+  return proxySchema.safeParse(range).success && !range.endsWith('/0');
 }

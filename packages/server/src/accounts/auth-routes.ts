@@ -6,6 +6,7 @@ import {
   sessionTokensSchema,
 } from '@anouta/core';
 import type { ServerContext } from '../context';
+import { normalizeClientIp } from '../http/client-ip';
 import type { HttpApp } from '../http/http-app';
 import { NO_CONTENT } from '../http/open-api';
 import { requireUser } from './access';
@@ -21,9 +22,11 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
       body: emailSignInRequestSchema,
       response: { 200: sessionTokensSchema.or(codeSentSchema) },
     },
-    handler: async ({ body, ip }) => {
-      if (body.code) return signInWithCode(context, body.email, body.code, ip);
-      await sendSignInCode(context, body.email, body.language, ip);
+    handler: async (request) => {
+      const { body } = request;
+      const clientIp = normalizeClientIp(request.ip);
+      if (body.code) return signInWithCode(context, body.email, body.code, clientIp);
+      await sendSignInCode(context, body.email, body.language, clientIp);
       return { expiresInSeconds: SIGN_IN_CODE_SECONDS };
     },
   });

@@ -2,6 +2,8 @@ import { randomInt } from 'node:crypto';
 import { LIMITS, type Language, type SessionTokens } from '@anouta/core';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
+import { consumeLimits, refundLimits } from '../http/rate-limiter';
+import { isUnknownRecipientError } from '../mail/mailer';
 import { addSeconds } from '../time';
 import { openSession } from './session-rules';
 import { countSignInAttempt, deleteSignInCode, replaceSignInCode } from './sign-in-code-queries';
@@ -20,9 +22,8 @@ export async function sendSignInCode(
   clientIp: string,
 ): Promise<void> {
   const { rateLimiter } = context;
-  await rateLimiter.consume('codesPerEmail', email);
-  await rateLimiter.consume('dailyCodesPerEmail', email);
-  await rateLimiter.consume('codesPerIp', clientIp);
+  const emailLimits = { codesPerEmail: email, dailyCodesPerEmail: email };
+  await consumeLimits(rateLimiter, { ...emailLimits, codesPerIp: clientIp });
 
   const code = String(randomInt(10 ** LIMITS.signInCodeLength)).padStart(
     LIMITS.signInCodeLength,
@@ -33,9 +34,10 @@ export async function sendSignInCode(
       composeSignInMail(email, language, code, SIGN_IN_CODE_SECONDS / 60),
     );
   } catch (err) {
+    if (isUnknownRecipientError(err))
+      throw new ApiError('invalid_request', 'The SMTP server reports that email does not exist.');
     context.logger.error({ err }, 'sending a sign-in code failed');
-    await rateLimiter.refund('codesPerEmail', email);
-    await rateLimiter.refund('dailyCodesPerEmail', email);
+    await refundLimits(rateLimiter, emailLimits);
     throw new ApiError(
       'mail_unavailable',
       'The SMTP server did not accept the mail.',

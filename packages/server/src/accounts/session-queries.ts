@@ -33,7 +33,10 @@ export function findActiveSessions(
     .execute();
 }
 
-/** Moves the session to `generation`. False unless it is at that one or the one before. */
+/**
+ * Moves the session to `generation`. False if it has ended or is at a later one. It can be several
+ * generations behind, after the database has been restored from a backup.
+ */
 export async function advanceSession(
   database: Database,
   sessionId: string,
@@ -44,7 +47,7 @@ export async function advanceSession(
     .updateTable('sessions')
     .set({ generation, expiresAt })
     .where('id', '=', sessionId)
-    .where('generation', 'in', [generation - 1, generation])
+    .where('generation', '<=', generation)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }

@@ -10,6 +10,7 @@ import { updateUser } from '../accounts/user-queries';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/api-error';
+import { consumeLimits, refundLimits } from '../http/rate-limiter';
 import { insertPost } from '../talk/post-queries';
 import {
   deleteFamily,
@@ -52,13 +53,13 @@ export async function joinFamily(
   clientIp: string,
 ): Promise<Family> {
   const familyId = await resolveInviteCode(context, code, caller.userId, clientIp);
-  const existingRole = await findRole(context.database, familyId, caller.userId);
-  if (existingRole) return getFamily(context, { ...caller, familyId, role: existingRole });
-
   const member: Member = { ...caller, familyId, role: 'member' };
   const post = await context.database.transaction().execute(async (transaction) => {
     await lockFamily(transaction, familyId);
-    if ((await listMembers(transaction, familyId)).length >= LIMITS.maxFamilyMembers) {
+    const members = await listMembers(transaction, familyId);
+    const isRepeatedRequest = members.some(({ id }) => id === member.userId);
+    if (isRepeatedRequest) return undefined;
+    if (members.length >= LIMITS.maxFamilyMembers) {
       throw new ApiError('family_full', `A family has at most ${LIMITS.maxFamilyMembers} members.`);
     }
     await attachMember(transaction, member, displayName);
@@ -69,7 +70,7 @@ export async function joinFamily(
       createdAt: context.getNow(),
     });
   });
-  context.realtime.emitToFamily(familyId, 'talk:posted', post);
+  if (post) context.realtime.emitToFamily(familyId, 'talk:posted', post);
   context.realtime.emitToFamily(familyId, 'family:changed');
   return getFamily(context, member);
 }
@@ -131,11 +132,10 @@ async function resolveInviteCode(
   userId: string,
   clientIp: string,
 ): Promise<string> {
-  await rateLimiter.consume('inviteFailuresPerUser', userId);
-  await rateLimiter.consume('inviteFailuresPerIp', clientIp);
+  const limits = { inviteFailuresPerUser: userId, inviteFailuresPerIp: clientIp };
+  await consumeLimits(rateLimiter, limits);
   const familyId = await findFamilyIdByInviteCode(database, code);
   if (!familyId) throw new ApiError('invite_code_not_found', 'No family has this invite code.');
-  await rateLimiter.refund('inviteFailuresPerUser', userId);
-  await rateLimiter.refund('inviteFailuresPerIp', clientIp);
+  await refundLimits(rateLimiter, limits);
   return familyId;
 }

@@ -7,6 +7,7 @@ import {
 } from '@anouta/core';
 import { requireMember, requireUser } from '../accounts/access';
 import type { ServerContext } from '../context';
+import { normalizeClientIp } from '../http/client-ip';
 import type { HttpApp } from '../http/http-app';
 import { NO_CONTENT } from '../http/open-api';
 import { renewInviteCode, updatePerson } from './family-rules';
@@ -28,7 +29,12 @@ export function registerFamilyRoutes(app: HttpApp, context: ServerContext): void
   app.post('/families/join', {
     schema: { summary: 'Join a family by invite code', body: joinFamilyRequestSchema, response },
     handler: async (request) =>
-      joinFamily(context, await requireUser(context, request), request.body, request.ip),
+      joinFamily(
+        context,
+        await requireUser(context, request),
+        request.body,
+        normalizeClientIp(request.ip),
+      ),
   });
 
   app.patch('/families/current/person', {

@@ -28,6 +28,34 @@ export interface RateLimiter {
   refund(name: RateLimitName, key: string): Promise<void>;
 }
 
+/** The key under which a request counts against each of several limits. */
+export type RateLimitKeys = Partial<Record<RateLimitName, string>>;
+
+/**
+ * Consumes a point of each limit, in order. A refused request gets its earlier points back, so
+ * that retrying while one limit is exceeded does not use up the others.
+ */
+export async function consumeLimits(rateLimiter: RateLimiter, keys: RateLimitKeys): Promise<void> {
+  const consumedKeys: RateLimitKeys = {};
+  try {
+    for (const [name, key] of listKeys(keys)) {
+      await rateLimiter.consume(name, key);
+      consumedKeys[name] = key;
+    }
+  } catch (error) {
+    if (error instanceof ApiError) await refundLimits(rateLimiter, consumedKeys);
+    throw error;
+  }
+}
+
+export async function refundLimits(rateLimiter: RateLimiter, keys: RateLimitKeys): Promise<void> {
+  for (const [name, key] of listKeys(keys)) await rateLimiter.refund(name, key);
+}
+
+function listKeys(keys: RateLimitKeys): [RateLimitName, string][] {
+  return Object.entries(keys) as [RateLimitName, string][];
+}
+
 /** Counts in PostgreSQL, so that all servers share the limits. Keys are stored hashed. */
 export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
   const limiters = Object.fromEntries(
