@@ -1,6 +1,54 @@
 import type { Song } from '@anouta/core';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Member } from '../accounts/caller';
 import type { Database } from '../database/connection';
+import type { CatalogTables, Verse } from './tables';
+
+export const SONG_COLUMNS = [
+  'id',
+  'title',
+  'titleEn',
+  'artist',
+  'artistEn',
+  'year',
+  'genre',
+  'familyId',
+  'melodyId',
+  'hasPreview',
+  'previewUrl',
+  'artworkUrl',
+  'artworkMediaId',
+] as const;
+
+export type SongRow = Pick<Selectable<CatalogTables['songs']>, (typeof SONG_COLUMNS)[number]>;
+
+interface SongCredits {
+  composer: string | null;
+  lyrics: Verse[];
+  addedByUserId: string | null;
+}
+
+export function convertToSong(row: SongRow, baseUrl: string): Song {
+  const { id, title, titleEn, artist, artistEn, year, genre } = row;
+  return {
+    id,
+    title,
+    titleEn,
+    artist,
+    artistEn,
+    year,
+    genre,
+    previewUrl: row.previewUrl ?? (row.hasPreview ? `${baseUrl}/songs/${id}/preview` : null),
+    artworkUrl: row.artworkUrl ?? (row.artworkMediaId && `${baseUrl}/songs/${id}/artwork`),
+    hasMelody: row.melodyId !== null,
+    isFamilySong: row.familyId !== null,
+  };
+}
+
+/** A condition on `songs`: the family has not marked the song "Don't suggest this song". */
+export function isNotHidden(familyId: string): RawBuilder<boolean> {
+  return sql`songs.id not in (select song_id from hidden_songs where family_id = ${familyId})`;
+}
 
 /** The songs of `songIds` that the member may see: the catalog's, and their own family's. */
 export async function findSongs(
@@ -10,20 +58,31 @@ export async function findSongs(
 ): Promise<Map<string, Song>> {
   const rows = await database
     .selectFrom('songs')
-    .selectAll()
+    .select(SONG_COLUMNS)
     .where((eb) => eb('id', '=', eb.fn.any(eb.val(songIds))))
     .where((eb) => eb.or([eb('familyId', 'is', null), eb('familyId', '=', member.familyId)]))
     .execute();
-  return new Map(
-    rows.map((row) => [
-      row.id,
-      {
-        ...row,
-        previewUrl: row.melodyId && `${member.baseUrl}/songs/${row.id}/preview`,
-        artworkUrl: null,
-        hasMelody: row.melodyId !== null,
-        isFamilySong: row.familyId !== null,
-      },
-    ]),
-  );
+  return new Map(rows.map((row) => [row.id, convertToSong(row, member.baseUrl)]));
+}
+
+export async function findLyrics(
+  database: Database,
+  songIds: string[],
+): Promise<Map<string, Verse[]>> {
+  if (songIds.length === 0) return new Map();
+  const rows = await database
+    .selectFrom('songs')
+    .select(['id', 'lyrics'])
+    .where('id', 'in', songIds)
+    .execute();
+  return new Map(rows.map(({ id, lyrics }) => [id, lyrics]));
+}
+
+export function getSongCredits(database: Database, songId: string): Promise<SongCredits> {
+  return database
+    .selectFrom('songs')
+    .leftJoin('melodies', 'melodies.id', 'songs.melodyId')
+    .select(['composer', 'lyrics', 'addedBy as addedByUserId'])
+    .where('songs.id', '=', songId)
+    .executeTakeFirstOrThrow();
 }

@@ -1,13 +1,87 @@
+import type { ClipAnalysis, ClipKind, MelodyIndex } from '@anouta/melody';
 import type { LiveCatalog } from '../catalog/live-catalog';
 import type { ServerContext } from '../context';
+import { ApiError } from '../http/api-error';
+import { createTakeIndexCache } from '../takes/take-index-cache';
+import { createWorkerPool } from '../workers/worker-pool';
+import type * as recognitionTasks from './recognition-tasks';
+import type { Recognition } from './recognition-tasks';
 
+/** Running and waiting clips. A full queue drains within a few seconds. */
+export const MAX_CLIPS_PER_WORKER = 16;
+/** The two timeouts together end a search before the app gives up on it. */
+const CATALOG_REBUILD_TIMEOUT_MS = 4000;
+const TASK_TIMEOUT_MS = 15_000;
+const RETRY_AFTER_SECONDS = 2;
+
+/** Its methods throw an `ApiError` for an unusable clip, a full queue or a failed worker. */
 export interface Recognizer {
+  /** Ranks the catalog's tunes and the family's takes together. */
+  recognizeHum(clip: Uint8Array, familyId: string): Promise<Recognition>;
+  analyzeTake(clip: Uint8Array): Promise<ClipAnalysis>;
   stop(): Promise<void>;
 }
 
 export async function startRecognizer(
-  _context: ServerContext,
-  _catalog: LiveCatalog,
+  { database, settings, logger }: ServerContext,
+  catalog: LiveCatalog,
 ): Promise<Recognizer> {
-  return { stop: async () => {} };
+  const workerCount = settings.recognitionWorkerCount;
+  const logError = (err: unknown): void => logger.error({ err }, 'recognition worker failed');
+  const workers = createWorkerPool<typeof recognitionTasks>({
+    moduleUrl: new URL('./recognition-tasks.ts', import.meta.url),
+    minThreads: workerCount,
+    maxThreads: workerCount,
+    timeoutMs: TASK_TIMEOUT_MS,
+    onError: logError,
+  });
+  const takeIndexes = createTakeIndexCache(database, (melodies) =>
+    workers.runTask('buildMelodyIndex', melodies).catch(throwWorkerFailure),
+  );
+  let pendingClipCount = 0;
+
+  function throwWorkerFailure(error: unknown): never {
+    logError(error);
+    throw new ApiError(
+      'service_unavailable',
+      'The recognition worker failed or timed out.',
+      RETRY_AFTER_SECONDS,
+    );
+  }
+
+  async function getFamilyIndexes(familyId: string): Promise<MelodyIndex[]> {
+    // A hum that misses a song which was just imported would still spend a free search.
+    const { melodyIndex, revision } = await catalog.waitForCurrentSnapshot(
+      CATALOG_REBUILD_TIMEOUT_MS,
+    );
+    const takeIndex = await takeIndexes.getIndex(familyId, revision);
+    return takeIndex ? [melodyIndex, takeIndex] : [melodyIndex];
+  }
+
+  async function recognizeClip(
+    clip: Uint8Array,
+    kind: ClipKind,
+    familyId?: string,
+  ): Promise<Recognition> {
+    if (pendingClipCount >= workerCount * MAX_CLIPS_PER_WORKER) {
+      throw new ApiError('server_busy', 'The recognition queue is full.', RETRY_AFTER_SECONDS);
+    }
+    pendingClipCount++;
+    try {
+      const indexes = familyId ? await getFamilyIndexes(familyId) : [];
+      const result = await workers
+        .runTask('recognizeClip', clip, kind, indexes)
+        .catch(throwWorkerFailure);
+      if ('reason' in result) throw new ApiError(`clip_${result.reason}`, result.message);
+      return result;
+    } finally {
+      pendingClipCount--;
+    }
+  }
+
+  return {
+    recognizeHum: (clip, familyId) => recognizeClip(clip, 'hum', familyId),
+    analyzeTake: (clip) => recognizeClip(clip, 'take'),
+    stop: workers.stop,
+  };
 }

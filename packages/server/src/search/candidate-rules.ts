@@ -1,0 +1,39 @@
+import type { Candidate } from '@anouta/core';
+import type { MelodyCandidate } from '@anouta/melody';
+import type { Member } from '../accounts/caller';
+import { listHiddenSongIds } from '../album/hidden-song-queries';
+import type { ServerContext } from '../context';
+import { findSongRecordings } from '../takes/recording-rules';
+import { listTuneSongs } from '../takes/tune-queries';
+import { selectSongCandidates } from './song-candidates';
+
+export async function listCandidates(
+  context: ServerContext,
+  member: Member,
+  tunes: MelodyCandidate[],
+): Promise<Candidate[]> {
+  if (tunes.length === 0) return [];
+  const tuneSongs = await listTuneSongs(
+    context.database,
+    member,
+    tunes.map(({ id }) => id),
+  );
+  const selected = selectSongCandidates(tunes, (id) =>
+    tuneSongs.filter(({ tuneId }) => tuneId === id).map(({ song }) => song),
+  );
+  const [recordings, hiddenSongIds] = await Promise.all([
+    findSongRecordings(
+      context,
+      member,
+      selected.map(({ song }) => song.id),
+    ),
+    listHiddenSongIds(context.database, member.familyId),
+  ]);
+  return selected.map(({ song: { id: songId, ...song }, confidence }) => ({
+    ...song,
+    songId,
+    confidence,
+    recordingUrl: recordings.get(songId)?.url ?? null,
+    isHidden: hiddenSongIds.includes(songId),
+  }));
+}
