@@ -10,7 +10,7 @@ import { Text } from './text';
 
 /** Shares of the screen width that leave the last visible sleeve clipped by the edge. */
 const TILE_WIDTH_RATIO = 0.4;
-const STACKED_TILE_WIDTH_RATIO = 0.72;
+const STACKED_TILE_WIDTH_RATIO = 0.76;
 /** A wider screen, such as a tablet's, shows more sleeves rather than larger ones. */
 const MAX_PHONE_WIDTH = 440;
 

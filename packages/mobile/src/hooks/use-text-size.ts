@@ -3,7 +3,7 @@ import { useTextScale } from '../stores/preferences-store';
 import { FONT_SIZES, type TextVariant } from '../theme';
 
 /** With fewer full-width characters than this across the screen, text needs a line to itself. */
-const MIN_CHARACTERS_FOR_ROW_LAYOUT = 13;
+const MIN_CHARACTERS_FOR_ROW_LAYOUT = 14;
 
 interface TextSize {
   sizeClassName: string;
