@@ -8,16 +8,16 @@ import { synthesizeHum, type HumOptions } from '../../dev/synthesize-hum';
 const SAMPLE_RATE = 8000;
 
 /** Composed for the tests, with leaps that no tune of the catalog has. */
-export const UNKNOWN_TUNE = readScore(
-  Buffer.from(`X:1
+export const UNKNOWN_TUNE_ABC = `X:1
+C:Traditional
 M:4/4
 L:1/8
 Q:1/4=112
 K:C
 C2 A^F D3 _B | G^C E2 c2 ^G2 | ^DB F3 A D2 | ^F2 cE _B3 ^C |
-G2 ^DA C2 ^G2 | EB ^F2 D3 A | F^C _B2 G2 ^D2 | A2 E2 C4 |]`),
-  'unknown.abc',
-);
+G2 ^DA C2 ^G2 | EB ^F2 D3 A | F^C _B2 G2 ^D2 | A2 E2 C4 |]`;
+
+export const UNKNOWN_TUNE = readScore(Buffer.from(UNKNOWN_TUNE_ABC), 'unknown.abc');
 
 export function createTuneClip(tuneId: string, options?: HumOptions) {
   const path = join(BUILT_IN_DIRECTORY, 'tunes', `${tuneId}.abc`);

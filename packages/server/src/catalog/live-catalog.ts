@@ -1,7 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import { createWorkerPool } from '../workers/worker-pool';
-import { loadBuiltInCatalog } from './built-in/load-catalog';
 import { buildCatalogSnapshot, type CatalogSnapshot } from './catalog-snapshot';
 import { getCatalogState } from './catalog-state-queries';
 import type * as snapshotTasks from './snapshot-tasks';
@@ -18,13 +17,12 @@ export interface LiveCatalog {
   stop(): Promise<void>;
 }
 
-/** Loads the built-in catalog, and keeps a snapshot up to date with changes from any process. */
+/** Keeps a snapshot of the catalog up to date with changes from any process. */
 export async function startCatalog({
   database,
   settings,
   logger,
 }: ServerContext): Promise<LiveCatalog> {
-  await loadBuiltInCatalog(database);
   let snapshot = await buildCatalogSnapshot(database);
   let pendingRefresh: Promise<void> | undefined;
   let isStopped = false;

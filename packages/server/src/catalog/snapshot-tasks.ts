@@ -4,7 +4,7 @@ import { buildCatalogSnapshot, type CatalogSnapshot } from './catalog-snapshot';
 
 /** Runs in a worker thread, on its own connection, so that the rows never reach the main thread. */
 export async function rebuildCatalogSnapshot(databaseUrl: string): Promise<CatalogSnapshot> {
-  const database = createDatabase(createPool(databaseUrl, createLogger('silent'), 1));
+  const database = createDatabase(createPool(databaseUrl, createLogger('silent')));
   try {
     return await buildCatalogSnapshot(database);
   } finally {

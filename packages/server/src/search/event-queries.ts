@@ -34,7 +34,3 @@ export async function hasSearchedClip(
     .executeTakeFirst();
   return event !== undefined;
 }
-
-export async function deleteSearchEventsBefore(database: Database, cutoff: Date): Promise<void> {
-  await database.deleteFrom('searchEvents').where('createdAt', '<', cutoff).execute();
-}

@@ -10,6 +10,7 @@ import type { Member } from '../accounts/caller';
 import type { ServerContext, Subsystems } from '../context';
 import type { Database } from '../database/connection';
 import { runFamilyTransaction } from '../families/family-transaction';
+import { ApiError } from '../http/api-error';
 import { chargeSearch, getEntitlement, requireSearchQuota } from '../plans/entitlement-rules';
 import { addDays } from '../time';
 import { listCandidates } from './candidate-rules';
@@ -45,6 +46,8 @@ export async function searchByHum(
   const { pitchLine, tunes } = await subsystems.recognizer
     .recognizeHum(clip, member.familyId)
     .catch(async (error: unknown) => {
+      // An overloaded server has not searched, and must not add a write to its load.
+      if (error instanceof ApiError && error.code === 'server_busy') throw error;
       await insertSearchEvent(database, member, {
         type,
         status: 'failed',

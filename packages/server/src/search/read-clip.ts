@@ -36,5 +36,8 @@ async function readClipPart(request: FastifyRequest): Promise<Buffer | undefined
       'invalid_request',
       `The multipart body is invalid: ${(error as Error).message}`,
     );
+  } finally {
+    // The parser stops reading at an error, which would block the connection's next request.
+    request.raw.resume();
   }
 }

@@ -4,21 +4,19 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import { createTakeIndexCache } from '../takes/take-index-cache';
 import { createWorkerPool } from '../workers/worker-pool';
+import { createClipAdmission, RETRY_AFTER_SECONDS } from './clip-admission';
 import type * as recognitionTasks from './recognition-tasks';
 import type { Recognition } from './recognition-tasks';
 
-/** Running and waiting clips. A full queue drains within a few seconds. */
-export const MAX_CLIPS_PER_WORKER = 16;
 /** The two timeouts together end a search before the app gives up on it. */
 const CATALOG_REBUILD_TIMEOUT_MS = 4000;
 const TASK_TIMEOUT_MS = 15_000;
-const RETRY_AFTER_SECONDS = 2;
 
 /** Its methods throw an `ApiError` for an unusable clip, a full queue or a failed worker. */
 export interface Recognizer {
   /** Ranks the catalog's tunes and the family's takes together. */
   recognizeHum(clip: Uint8Array, familyId: string): Promise<Recognition>;
-  analyzeTake(clip: Uint8Array): Promise<ClipAnalysis>;
+  analyzeTake(clip: Uint8Array, familyId: string): Promise<ClipAnalysis>;
   stop(): Promise<void>;
 }
 
@@ -28,6 +26,7 @@ export async function startRecognizer(
 ): Promise<Recognizer> {
   const workerCount = settings.recognitionWorkerCount;
   const logError = (err: unknown): void => logger.error({ err }, 'recognition worker failed');
+  const admitClip = createClipAdmission(workerCount);
   const workers = createWorkerPool<typeof recognitionTasks>({
     moduleUrl: new URL('./recognition-tasks.ts', import.meta.url),
     minThreads: workerCount,
@@ -38,7 +37,6 @@ export async function startRecognizer(
   const takeIndexes = createTakeIndexCache(database, (melodies) =>
     workers.runTask('buildMelodyIndex', melodies).catch(throwWorkerFailure),
   );
-  let pendingClipCount = 0;
 
   function throwWorkerFailure(error: unknown): never {
     logError(error);
@@ -61,27 +59,19 @@ export async function startRecognizer(
   async function recognizeClip(
     clip: Uint8Array,
     kind: ClipKind,
-    familyId?: string,
+    indexes: MelodyIndex[],
   ): Promise<Recognition> {
-    if (pendingClipCount >= workerCount * MAX_CLIPS_PER_WORKER) {
-      throw new ApiError('server_busy', 'The recognition queue is full.', RETRY_AFTER_SECONDS);
-    }
-    pendingClipCount++;
-    try {
-      const indexes = familyId ? await getFamilyIndexes(familyId) : [];
-      const result = await workers
-        .runTask('recognizeClip', clip, kind, indexes)
-        .catch(throwWorkerFailure);
-      if ('reason' in result) throw new ApiError(`clip_${result.reason}`, result.message);
-      return result;
-    } finally {
-      pendingClipCount--;
-    }
+    const result = await workers
+      .runTask('recognizeClip', clip, kind, indexes)
+      .catch(throwWorkerFailure);
+    if ('reason' in result) throw new ApiError(`clip_${result.reason}`, result.message);
+    return result;
   }
 
   return {
-    recognizeHum: (clip, familyId) => recognizeClip(clip, 'hum', familyId),
-    analyzeTake: (clip) => recognizeClip(clip, 'take'),
+    recognizeHum: (clip, familyId) =>
+      admitClip(familyId, async () => recognizeClip(clip, 'hum', await getFamilyIndexes(familyId))),
+    analyzeTake: (clip, familyId) => admitClip(familyId, () => recognizeClip(clip, 'take', [])),
     stop: workers.stop,
   };
 }

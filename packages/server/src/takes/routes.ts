@@ -53,10 +53,8 @@ export function registerTakeRoutes(
       summary: 'The tune that is heard in a clip. Stores nothing',
       response: { 200: takeAnalysisSchema },
     },
-    handler: async (request) => {
-      await requireMember(context, request);
-      return analyzeTake(recognizer, await readClip(request));
-    },
+    handler: async (request) =>
+      analyzeTake(recognizer, await requireMember(context, request), await readClip(request)),
   });
 
   app.get('/songs/:id/takes', {

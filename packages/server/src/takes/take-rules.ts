@@ -50,9 +50,10 @@ export async function listTakes(
 
 export async function analyzeTake(
   recognizer: Recognizer,
+  member: Member,
   clip: Buffer,
 ): Promise<{ pitchLine: PitchLine; mediaType: string }> {
-  const { pitchLine, mediaType } = await recognizer.analyzeTake(clip);
+  const { pitchLine, mediaType } = await recognizer.analyzeTake(clip, member.familyId);
   if (!pitchLine) throw createNoTuneError();
   return { pitchLine, mediaType };
 }
@@ -63,7 +64,7 @@ export async function addSungTake(
   member: Member,
   { songId, clip, takeId, keepRecording }: SungTakeRequest,
 ): Promise<Take> {
-  const { pitchLine, mediaType } = await analyzeTake(recognizer, clip);
+  const { pitchLine, mediaType } = await analyzeTake(recognizer, member, clip);
   const recording = keepRecording ? { bytes: clip, mediaType } : undefined;
   return storeTake(context, member, { id: takeId, songId, source: 'sung', pitchLine, recording });
 }

@@ -1,6 +1,6 @@
 import { findApproximateMatches } from './approximate-match';
 import { listDirectPatterns, listSplitPatterns, type Pattern } from './query-patterns';
-import { listQuerySpellings, removeUnfinishedSyllable } from './query-spellings';
+import { listQuerySpellings, listShortenedQueries } from './query-spellings';
 import type { SearchField } from './song-document';
 import type { SongCollection } from './text-index';
 
@@ -15,10 +15,10 @@ export type TextMatches = Map<string, SearchField>;
  */
 export function matchSongs(collections: SongCollection[], query: string): TextMatches {
   const matches: TextMatches = new Map();
-  addPatternMatches(matches, collections, listDirectPatterns(query));
-  if (matches.size === 0) addPatternMatches(matches, collections, listSplitPatterns(query));
-  const shortenedQuery = matches.size === 0 && removeUnfinishedSyllable(query);
-  if (shortenedQuery) addPatternMatches(matches, collections, listDirectPatterns(shortenedQuery));
+  for (const text of [query, ...listShortenedQueries(query)]) {
+    if (matches.size === 0) addPatternMatches(matches, collections, listDirectPatterns(text));
+    if (matches.size === 0) addPatternMatches(matches, collections, listSplitPatterns(text));
+  }
   if (matches.size === 0) addApproximateMatches(matches, collections, query);
   return matches;
 }

@@ -22,6 +22,11 @@ const HOMOPHONES: Record<string, string> = {
   ぉ: 'お',
   っ: '',
   ー: '',
+  林檎: 'りんご',
+  薔薇: 'ばら',
+  ...Object.fromEntries(
+    [...'〇一二三四五六七八九'].map((numeral, digit) => [numeral, String(digit)]),
+  ),
 };
 const HOMOPHONE = new RegExp(Object.keys(HOMOPHONES).join('|'), 'g');
 const DOUBLED_N = /ん+(?=[なにぬねのん])/g;

@@ -10,6 +10,8 @@ const MIN_PARTIAL_PHONETIC_LENGTH = 3;
 const LATIN_LETTER = /[a-z]/;
 /** The start of a syllable that is still being typed. */
 const TRAILING_CONSONANTS = /(?<=[^a-z]{2})[a-z]{1,2}$/;
+/** In folded text, as in 坂本九の歌, ひばりちゃん and 青い山脈 1949. */
+const TRAILING_FILLER = /(さん|ちゃん)?((の|という)(歌|曲|うた)|songs?|\d{4}年?)?$/;
 
 export interface QuerySpellings {
   /** The folded query. */
@@ -34,11 +36,13 @@ export function listQuerySpellings(query: string): QuerySpellings {
   };
 }
 
-/** Returns `ふる` for `ふるs` and for `hurus`, or null if the query does not end in that way. */
-export function removeUnfinishedSyllable(query: string): string | null {
-  const kana = convertRomaji(foldText(query));
-  const shortened = kana.replace(TRAILING_CONSONANTS, '');
-  return shortened === kana || LATIN_LETTER.test(shortened) ? null : shortened;
+/** The query without a filler word or year at its end, and without an unfinished syllable. */
+export function listShortenedQueries(query: string): string[] {
+  const foldedQuery = foldText(query);
+  const kana = convertRomaji(foldedQuery).replace(TRAILING_CONSONANTS, '');
+  return [foldedQuery.replace(TRAILING_FILLER, ''), LATIN_LETTER.test(kana) ? '' : kana].filter(
+    (shortened) => shortened && shortened !== foldedQuery,
+  );
 }
 
 function convertRomaji(foldedText: string): string {
