@@ -10,13 +10,15 @@ import {
   waitForCountdown,
 } from '../support/browser/page-actions';
 import { startSuiteBrowser } from '../support/browser/suite-browser';
-import { synthesizeTuneHum } from '../support/browser/tune-hum';
 import { startSuiteServer } from '../support/suite-server';
+import { createTuneClip } from '../support/test-clips';
 import { createOwner, exhaustSearchQuota } from '../support/test-users';
 
 const server = await startSuiteServer();
 const { openApp, setMicrophoneAudio } = await startSuiteBrowser(server);
 const HUM_URL = '**/search/hum?*';
+/** Longer than a search, so that Chromium does not loop it during one. */
+const FURUSATO_HUM = createTuneClip('furusato', { durationSeconds: 15, transposeSemitones: -5 });
 
 async function recordFourSeconds(page: Page) {
   await pressButton(page, 'Hum to find');
@@ -25,7 +27,7 @@ async function recordFourSeconds(page: Page) {
 }
 
 test('acceptance 6: a hum of 故郷 lists it first, and its preview stops after 30 seconds', async () => {
-  await setMicrophoneAudio(synthesizeTuneHum('furusato', { transposeSemitones: -5 }));
+  await setMicrophoneAudio(FURUSATO_HUM);
   const page = await openApp();
   await signInByEmail(page, server);
   await completeSetup(page);
@@ -58,7 +60,7 @@ test('acceptance 5: a denied microphone is explained, with a link to the system 
 });
 
 test('the level meter follows the voice', async () => {
-  await setMicrophoneAudio(synthesizeTuneHum('furusato'));
+  await setMicrophoneAudio(FURUSATO_HUM);
   const page = await openApp({ user: await createOwner(server) });
   await pressButton(page, 'Hum to find');
   const meter = page.getByRole('meter', { name: 'Sound level' });
@@ -107,7 +109,7 @@ test('a search without a response times out, and "Try again" completes it', asyn
 });
 
 test('retrying after a lost response re-sends the clip and spends one search', async () => {
-  await setMicrophoneAudio(synthesizeTuneHum('furusato'));
+  await setMicrophoneAudio(FURUSATO_HUM);
   const page = await openApp({ user: await createOwner(server) });
   // The first upload reaches the server, and the app sees a network error in place of the response.
   await page.evaluate(() => {
@@ -129,7 +131,7 @@ test('retrying after a lost response re-sends the clip and spends one search', a
 });
 
 test('a 402 opens the paywall when another member has spent the last search', async () => {
-  await setMicrophoneAudio(synthesizeTuneHum('furusato'));
+  await setMicrophoneAudio(FURUSATO_HUM);
   const owner = await createOwner(server);
   const page = await openApp({ user: owner });
   await pressButton(page, 'Hum to find');

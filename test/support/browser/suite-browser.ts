@@ -2,12 +2,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, afterEach } from 'vitest';
-import { encodeWav } from '../../../dev/encode-wav';
+import { createSilentClip } from '../test-clips';
 import { launchChromium } from './chromium';
 import { openAppPage, type AppOptions } from './open-app';
 
-const SAMPLE_RATE = 16_000;
-const SILENT_WAV = encodeWav([new Float32Array(SAMPLE_RATE)], SAMPLE_RATE);
+const SILENT_WAV = createSilentClip();
 
 /**
  * One Chromium for a test file: `const { openApp } = await startSuiteBrowser(server)` at its top
