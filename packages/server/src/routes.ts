@@ -6,6 +6,7 @@ import { registerReactionRoutes } from './album/reaction-routes';
 import { registerCardRoutes } from './cards/routes';
 import { registerCatalogRoutes } from './catalog/routes';
 import type { ServerContext, Subsystems } from './context';
+import { registerExportRoutes } from './export/routes';
 import { registerFamilyRoutes } from './families/routes';
 import { registerHealthRoutes } from './http/health-routes';
 import type { HttpApp } from './http/http-app';
@@ -30,4 +31,5 @@ export function registerRoutes(app: HttpApp, context: ServerContext, subsystems:
   registerReactionRoutes(app, context);
   registerHiddenSongRoutes(app, context);
   registerTalkRoutes(app, context);
+  registerExportRoutes(app, context);
 }
