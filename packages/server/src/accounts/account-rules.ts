@@ -35,18 +35,24 @@ export async function renameUser(
  */
 export async function deleteAccount(context: ServerContext, { userId }: Caller): Promise<void> {
   const familyId = (await findUser(context.database, userId))?.familyId;
-  const postIds = await context.database.transaction().execute(async (transaction) => {
-    if (familyId) {
-      await lockFamily(transaction, familyId);
-      await detachMember(transaction, familyId, userId);
-    }
-    const deletedPostIds = await deleteNonReactionPosts(transaction, userId, familyId);
-    await clearNotesByAuthor(transaction, userId);
-    await deleteTakesAndSongsByUser(transaction, userId);
-    await deleteUser(transaction, userId);
-    return deletedPostIds;
-  });
+  const { postIds, changedSongs } = await context.database
+    .transaction()
+    .execute(async (transaction) => {
+      if (familyId) {
+        await lockFamily(transaction, familyId);
+        await detachMember(transaction, familyId, userId);
+      }
+      const postIds = await deleteNonReactionPosts(transaction, userId, familyId);
+      await clearNotesByAuthor(transaction, userId);
+      const changedSongs = await deleteTakesAndSongsByUser(transaction, userId);
+      await deleteUser(transaction, userId);
+      return { postIds, changedSongs };
+    });
   context.realtime.disconnectUser(userId);
+  for (const { familyId, songId } of changedSongs) {
+    context.realtime.emitToFamily(familyId, 'song:changed', { songId });
+    context.realtime.emitToFamily(familyId, 'album:changed', { songId });
+  }
   if (!familyId) return;
   context.realtime.emitToFamily(familyId, 'talk:deleted', { postIds });
   context.realtime.emitToFamily(familyId, 'family:changed');

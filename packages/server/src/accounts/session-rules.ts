@@ -19,7 +19,7 @@ export type SessionContext = SigningContext & Pick<ServerContext, 'database'>;
 
 type SessionClaims = { sessionId: string; generation: number };
 
-export async function openSession(context: ServerContext, userId: string): Promise<SessionTokens> {
+export async function openSession(context: SessionContext, userId: string): Promise<SessionTokens> {
   const expiresAt = addSeconds(context.getNow(), SESSION_IDLE_SECONDS);
   const sessionId = await insertSession(context.database, userId, expiresAt);
   return signSessionTokens(context, { sessionId, generation: 0 });

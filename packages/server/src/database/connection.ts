@@ -7,7 +7,7 @@ import type { Tables } from './tables';
 export type Database = Kysely<Tables>;
 
 /** For pools that serve requests: a stalled database gives 503 before the app's own timeout. */
-export const QUERY_TIMEOUT_CONFIG: pg.PoolConfig = {
+export const QUERY_TIMEOUT_CONFIG = {
   statement_timeout: 9000,
   query_timeout: 10_000,
   // Only in pipeline mode does node-postgres close the connection of a query that has timed out.
@@ -15,7 +15,7 @@ export const QUERY_TIMEOUT_CONFIG: pg.PoolConfig = {
   pipeline: true,
   // Releases the family locks of a server that has frozen or lost its network.
   idle_in_transaction_session_timeout: 30_000,
-};
+} satisfies pg.PoolConfig;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 /** Detects a dead idle connection. The operating system's default is two hours. */

@@ -7,6 +7,13 @@ import { z } from 'zod';
 /** The `response` schema of a route that answers 204. */
 export const NO_CONTENT = { 204: z.undefined().describe('No content') };
 
+const FILE_CONTENT = {
+  200: {
+    description: 'The file',
+    content: { '*/*': { schema: z.string().meta({ format: 'binary' }) } },
+  },
+};
+
 /** Routes need a bearer token unless their schema says `security: []`. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
@@ -17,7 +24,10 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
       security: [{ bearer: [] }],
     },
     transform: (route) => {
-      const response = { ...(route.schema?.response as object), default: errorResponseSchema };
+      const response = {
+        ...(route.schema?.response ?? FILE_CONTENT),
+        default: errorResponseSchema,
+      };
       return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
     },
   });

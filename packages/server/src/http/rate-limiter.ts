@@ -11,6 +11,7 @@ const DAY = 24 * HOUR;
 export const RATE_LIMITS = {
   requestsPerUser: { points: 3000, duration: MINUTE },
   messagesPerUser: { points: 120, duration: MINUTE },
+  exportsPerUser: { points: 20, duration: HOUR },
   codesPerEmail: { points: 5, duration: 10 * MINUTE },
   dailyCodesPerEmail: { points: 20, duration: DAY },
   codesPerIp: { points: 300, duration: 10 * MINUTE },
