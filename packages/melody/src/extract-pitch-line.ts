@@ -1,9 +1,7 @@
 import { LIMITS, type PitchLine } from '@anouta/core';
 import { decodeClip } from './audio/decode-clip';
+import { hasTune, type ClipKind } from './notes/has-tune';
 import { trackPitch } from './pitch/track-pitch';
-import { transcribeNotes } from './pitch/transcribe-notes';
-
-export type ClipKind = 'hum' | 'take';
 
 export interface ClipAnalysis {
   /** Null when the clip holds no tune. */
@@ -26,7 +24,5 @@ export async function extractPitchLine(bytes: Uint8Array, kind: ClipKind): Promi
     samples.subarray(0, ANALYSED_SECONDS[kind] * sampleRate),
     sampleRate,
   );
-  const pitches = transcribeNotes(pitchLine).map(({ pitch }) => pitch);
-  const hasTune = pitches.length >= 4 && Math.max(...pitches) - Math.min(...pitches) > 1.5;
-  return { pitchLine: hasTune ? pitchLine : null, mediaType };
+  return { pitchLine: hasTune(pitchLine, kind) ? pitchLine : null, mediaType };
 }

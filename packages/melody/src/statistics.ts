@@ -21,3 +21,15 @@ export function getMean(values: ArrayLike<number>): number {
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
+
+/** Rises from 0 to 1 with the magnitude of `value`, and is one half at `halfValue`. */
+export function saturate(value: number, halfValue: number): number {
+  return (value * value) / (value * value + halfValue * halfValue);
+}
+
+/** Returns the sum of the values before each index, and then the total. */
+export function getPrefixSums(values: ArrayLike<number>): Float64Array {
+  const sums = new Float64Array(values.length + 1);
+  for (let index = 0; index < values.length; index++) sums[index + 1] = sums[index] + values[index];
+  return sums;
+}

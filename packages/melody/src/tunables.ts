@@ -36,4 +36,185 @@ export const PITCH_TRACKING = {
   /** Distance from the clip's median pitch beyond which a candidate is penalised. */
   voiceRangeSemitones: 8,
   outOfRangeCostPerSemitone: 0.15,
+  /** Level, relative to the frames on both sides, below which a frame is a gap between notes. */
+  dipLevelRatio: 0.62,
+  dipRadiusFrames: 5,
 };
+
+export const TREMOR = {
+  ratesHz: [4, 4.5, 5, 5.5, 6, 6.5, 7, 7.5],
+  /** Half-width of the triangular window in which the tremor is taken as one sinusoid. */
+  radiusFrames: 34,
+  /** A larger change between two frames is a change of note, not tremor. */
+  maxSlopeSemitones: 0.9,
+  /** Fraction of the pitch movement that the sinusoid explains when half of it is removed. */
+  halfRemovalFraction: 0.25,
+};
+
+export const SEGMENTATION = {
+  /** Pitch change in a frame at which the frame counts half. */
+  halfSteadySemitones: 0.4,
+  minSteadyFrames: 1,
+  /** Squared error, in semitones² × frames, that a further segment must save: for alignment. */
+  fineSplitError: 0.9,
+  /** The same for the shortlist, which wants no segment for a slide. */
+  coarseSplitError: 4,
+  /** The same for a take that is indexed as a melody. */
+  takeSplitError: 2,
+};
+
+export const TUNE_DETECTION = {
+  minSteadySeconds: { hum: 0.8, take: 1.5 },
+  minRangeSemitones: 1.5,
+};
+
+export const INDEXING = {
+  /** Longer gaps between onsets are interludes, which singers leave out. */
+  maxOnsetIntervalSeconds: 2.5,
+  /** The same limit for slow melodies, as a multiple of their median onset interval. */
+  maxOnsetIntervalRatio: 5,
+  /** Preceding onset interval, as a multiple of the median, that makes a note a sure phrase start. */
+  phraseIntervalRatio: 8,
+  /** Successive notes closer than this are one step of an outline. */
+  samePitchSemitones: 0.7,
+  /** The length that an outline's longest steps approach. */
+  maxStepSeconds: 1.3,
+  /** Preceding step length, as a multiple of the mean, from which a step starts a phrase. */
+  phraseStepRatio: 1.5,
+  /** Steps from the start of an outline that count as its opening. */
+  openingStepCount: 4,
+  /** One k-d tree each. The smaller trees give likely starting points a shortlist of their own. */
+  windowTypes: [
+    { stepCount: 5, start: 'any' },
+    { stepCount: 9, start: 'any' },
+    { stepCount: 6, start: 'phrase' },
+    { stepCount: 10, start: 'phrase' },
+    { stepCount: 7, start: 'opening' },
+  ] as const,
+  dimensionCount: 12,
+  /** 0 keeps a window's pitch range in its shape vector, and 1 divides it out. */
+  rangeNormalization: 0.5,
+  leafSize: 24,
+};
+
+/** The counts are for an index of `referenceNoteCount` notes, and grow with its square root. */
+export const SHORTLIST = {
+  referenceNoteCount: 400_000,
+  /** Vectors compared in each tree, over all of a query's windows. */
+  comparisonsPerTree: 40_000,
+  neighboursPerTree: 1_600,
+  placementCount: 700,
+  /** Lower bound of the factor that scales the three counts above. */
+  minEffort: 0.1,
+  /** Steps in a query window, as a multiple of those in the indexed windows. */
+  minStepRatio: 0.7,
+  maxStepRatio: 2,
+  /** Votes for placements within this many steps are added up. */
+  bucketSteps: 4,
+  /** Vote of a window's farthest neighbour; nearer ones add their log distance ratio. */
+  baseVote: 0.1,
+  /** Added to squared distances, in vector units, so that an exact match has a finite vote. */
+  distanceFloor: 30,
+  /** Fraction of a vote that is lost far from the written tempo. */
+  offTempoVoteLoss: 0.7,
+  openingVoteFactor: 2,
+  openingToleranceSeconds: 0.4,
+};
+
+export const ALIGNMENT = {
+  /** Cost above a row's best at which a path is dropped: for the shortlist, and for finalists. */
+  narrowBeam: 4,
+  wideBeam: 9,
+  /** Uncertainty of a placement's start: fixed, and for each second before its anchor. */
+  startSlackSeconds: 0.6,
+  startSlackRatio: 0.25,
+  /** The placements with the most votes get the wide beam at once, which lets them jump. */
+  wideBeamPlacementCount: 8,
+  finalistCount: 30,
+  finalistsPerTune: 3,
+  /** A jump to another phrase of the melody, and the pause that it needs. */
+  jumpCost: 5,
+  minJumpPauseSeconds: 0.2,
+  /** Tempo ratio, in doublings, at which half of `offTempoCost` applies. */
+  offTempoDoublings: 0.6,
+  /** Not fitted: the measured scores state a singable tempo more reliably than imports do. */
+  offTempoCost: 3,
+  /** Bounds of the ratio of sung to written intervals. */
+  minIntervalScale: 0.55,
+  maxIntervalScale: 1.25,
+  /** Pitch variance, in semitones² × weight, that holds the fitted interval scale near 1. */
+  intervalScalePrior: 10,
+};
+
+/** Fitted by `bench/recognition/fit-weights.ts`. A segment's weight runs from 0 to 1. */
+export const WEIGHTS = {
+  /** Steady frames at which a segment weighs half, and the steepness of that curve. */
+  halfWeightFrames: 8,
+  weightExponent: 1.4,
+  /** How much less a short segment weighs when it slides up into a longer one. */
+  scoopDiscount: 1.3,
+  /** Silence at which a gap counts half as a new syllable, and half as a pause. */
+  halfGapSeconds: 0.025,
+  halfPauseSeconds: 0.16,
+
+  /** Cost for each unit of weight of a wrong pitch, and the error at which half of it applies. */
+  wrongPitchCost: 2.7,
+  halfWrongSemitones: 0.85,
+  costPerSemitone: 0.35,
+  /** The error that a note sung in another octave counts as. */
+  octaveErrorSemitones: 2,
+  /** Fraction of a pitch error, up to the limit below, by which the key follows the singer. */
+  keyGain: 0.8,
+  maxKeyErrorSemitones: 1,
+
+  /** Slope of the cost of a relative timing error, and the error up to which it is quadratic. */
+  timingCost: 5,
+  timingTolerance: 0.06,
+  /** Added to both durations, since short notes are timed no better than longer ones. */
+  timingFloorSeconds: 0.13,
+  /** Factors on the timing cost of a note before a pause, when too short and when too long. */
+  shortPauseFactor: 0.12,
+  longPauseFactor: 1,
+  /** Fraction of a relative timing error by which the tempo follows the singer. */
+  tempoGain: 0.18,
+  /** Fraction of a late or early onset, up to the limit below, that the next note makes up. */
+  lagGain: 0.45,
+  maxLagSeconds: 0.16,
+
+  /** A segment that continues a note: fixed, after a gap, after a pause, by weight, by fall. */
+  splitCost: 0.26,
+  splitGapCost: 1.6,
+  splitPauseCost: 0.85,
+  splitWeightCost: 1,
+  splitFallCost: 0.4,
+  /** A note with no segment of its own: a repeated pitch, another pitch, and for each second. */
+  mergeRepeatCost: 0.4,
+  mergeChangeCost: 0.9,
+  mergeCostPerSecond: 1.2,
+  /** Factor on those costs in a take, whose notes are less certain than a score's. */
+  takeMergeFactor: 0.45,
+
+  /** Each unit of weight left unaligned: within a melody, and beyond the ends of a take. */
+  skipCost: 5,
+  takeOverrunCost: 3.5,
+  /** A score's cost over a take: a family's few takes are each likelier to be hummed. */
+  scoreCost: 1,
+
+  /** Starting elsewhere than the opening: fixed, within a phrase, and by log of the note number. */
+  laterStartCost: 0.7,
+  midPhraseCost: 1,
+  lateStartCost: 0.4,
+  /** For each unit by which the interval scale differs from 1. */
+  intervalScaleCost: 4.5,
+};
+
+/** Fitted by `bench/recognition/fit-weights.ts`. See `match/confidence.ts`. */
+export const CONFIDENCE_WEIGHTS = {
+  logOddsPerCost: 0.9,
+  absentPerWeight: 1.2,
+  absentPerSegment: 0.6,
+  absentConstant: -2,
+};
+
+/** Below this confidence in the best candidate, the answer is no match. */
+export const MIN_MATCH_PERCENT = 8;
