@@ -1,9 +1,12 @@
 import { loadBuiltInCatalog } from '@anouta/server/catalog/built-in/load-catalog';
 import { getCatalogState } from '@anouta/server/catalog/catalog-state-queries';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { createApiClient } from '../support/api-client';
 import { createSongRow, SCALE_TUNE, writeCatalogDirectory } from '../support/catalog-directory';
+import { startDatabaseRelay } from '../support/database-relay';
 import { startSuiteServer } from '../support/suite-server';
 import { createUnknownTuneClip, UNKNOWN_TUNE_ABC } from '../support/test-clips';
+import { startTestServer } from '../support/test-server';
 import { createOwner } from '../support/test-users';
 
 const server = await startSuiteServer();
@@ -78,4 +81,21 @@ test('a running server finds a newly loaded song by hum', async () => {
   await expect
     .poll(async () => (await owner.uploadClip('/search/hum', clip)).body.candidates)
     .toMatchObject([{ songId: 'by-hum' }]);
+});
+
+test('a server finds a song that was loaded while it had no connection to PostgreSQL', async () => {
+  const relay = await startDatabaseRelay(server.databaseUrl);
+  onTestFinished(relay.stop);
+  const relayedServer = await startTestServer({
+    databaseUrl: relay.databaseUrl,
+    environment: { LOG_LEVEL: 'silent' },
+  });
+  onTestFinished(relayedServer.stop);
+  relay.disconnect();
+  await loadCatalog({ songs: [createSongRow('during-outage', { title: '停電の歌' })] });
+  relay.restore();
+  const client = createApiClient(relayedServer.url, owner.tokens.accessToken);
+  await expect
+    .poll(async () => (await client.get('/songs?q=停電')).body.songs)
+    .toMatchObject([{ id: 'during-outage' }]);
 });

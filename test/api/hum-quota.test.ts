@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createClipForm } from '../support/api-client';
 import { startSuiteServer } from '../support/suite-server';
 import { createSilentClip, createTuneClip, createUnknownTuneClip } from '../support/test-clips';
 import { connectSocket } from '../support/test-socket';
 import { addMember, createOwner, exhaustSearchQuota } from '../support/test-users';
 
-const server = await startSuiteServer();
+const server = await startSuiteServer({ environment: { LOG_LEVEL: 'silent' } });
 const clips = [1, 2, 3, 4, 5].map((seed) => createTuneClip('furusato', { seed }));
 
 const searchClip = (member, clip, headers?) => member.uploadClip('/search/hum', clip, headers);
@@ -58,6 +58,14 @@ test.each([
 ])('%s costs nothing', async (_description, clip) => {
   const owner = await createOwner(server);
   await searchClip(owner, clip);
+  expect(await getSearchesLeft(owner)).toBe(3);
+});
+
+test('a search that times out in its worker gets 503 and costs nothing', async () => {
+  const owner = await createOwner(server);
+  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
+  const response = await searchClip(owner, clips[0]).finally(() => timeout.mockRestore());
+  expect(response).toMatchObject({ status: 503, body: { code: 'service_unavailable' } });
   expect(await getSearchesLeft(owner)).toBe(3);
 });
 

@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import { createWorkerPool } from '../workers/worker-pool';
 import { buildCatalogSnapshot, type CatalogSnapshot } from './catalog-snapshot';
 import { getCatalogState } from './catalog-state-queries';
-import type * as snapshotTasks from './snapshot-tasks';
+import type * as snapshotTasks from './catalog-snapshot';
 
 /** Polling, unlike LISTEN, misses nothing while PostgreSQL restarts. */
 const POLL_INTERVAL_MS = 1000;
@@ -23,7 +23,7 @@ export async function startCatalog({
   settings,
   logger,
 }: ServerContext): Promise<LiveCatalog> {
-  let snapshot = await buildCatalogSnapshot(database);
+  let snapshot = await buildCatalogSnapshot(settings.databaseUrl);
   let pendingRefresh: Promise<void> | undefined;
   let isStopped = false;
 
@@ -31,7 +31,7 @@ export async function startCatalog({
     if (!isStopped) logger.warn({ err }, 'refreshing the catalog failed');
   };
   const workers = createWorkerPool<typeof snapshotTasks>({
-    moduleUrl: new URL('./snapshot-tasks.ts', import.meta.url),
+    moduleUrl: new URL('./catalog-snapshot.ts', import.meta.url),
     minThreads: 0,
     maxThreads: 1,
     timeoutMs: REBUILD_TIMEOUT_MS,
@@ -41,7 +41,7 @@ export async function startCatalog({
   async function rebuildIfChanged(): Promise<void> {
     const { revision } = await getCatalogState(database);
     if (revision === snapshot.revision || isStopped) return;
-    snapshot = await workers.runTask('rebuildCatalogSnapshot', settings.databaseUrl);
+    snapshot = await workers.runTask('buildCatalogSnapshot', settings.databaseUrl);
   }
 
   function refreshSnapshot(): Promise<void> {

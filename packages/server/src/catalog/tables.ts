@@ -45,6 +45,8 @@ export interface CatalogTables {
     popularityRank: Generated<number>;
     lyrics: JSONColumnType<Verse[], string | undefined>;
     melodyId: string | null;
+    /** The file from which the melody was imported. */
+    melodyPath: string | null;
     previewUrl: string | null;
     previewMediaId: string | null;
     artworkUrl: string | null;

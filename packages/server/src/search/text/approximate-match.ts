@@ -1,4 +1,4 @@
-import { getBigramCoverage, listBigrams } from './bigram-coverage';
+import { getBigramCoverage, getTrigramCoverage, listBigrams } from './gram-coverage';
 import type { SearchField } from './song-document';
 import type { SongCollection } from './text-index';
 
@@ -9,7 +9,7 @@ const THRESHOLDS = {
   japaneseLyrics: { minBigramCount: 5, minCoverage: 0.78 },
 };
 /** Bounds the time of one search. It is not below the number of songs that a family can have. */
-const MAX_CHECKED_SONGS = 1000;
+const MAX_CHECKED_SONGS = 500;
 
 export interface ApproximateMatch {
   songId: string;
@@ -28,36 +28,47 @@ export function findApproximateMatches(
   if (/[^\p{L}\p{N}]/u.test(key)) return [];
   const isLatin = /^[a-z\d]*$/.test(key);
   const nameThreshold = isLatin ? THRESHOLDS.latinName : THRESHOLDS.japaneseName;
-  const bigrams = listBigrams(key);
   return [
-    ...matchField(collection, 'title', bigrams, nameThreshold),
-    ...matchField(collection, 'artist', bigrams, nameThreshold),
-    ...(isLatin ? [] : matchField(collection, 'lyrics', bigrams, THRESHOLDS.japaneseLyrics)),
+    ...matchField(collection, 'title', key, nameThreshold),
+    ...matchField(collection, 'artist', key, nameThreshold),
+    ...(isLatin ? [] : matchField(collection, 'lyrics', key, THRESHOLDS.japaneseLyrics)),
   ];
 }
 
 function matchField(
   collection: SongCollection,
   field: SearchField,
-  bigrams: string[],
+  key: string,
   { minBigramCount, minCoverage }: typeof THRESHOLDS.latinName,
 ): ApproximateMatch[] {
+  const bigrams = listBigrams(key);
   if (bigrams.length < minBigramCount) return [];
-  const hitCounts = new Uint8Array(collection.songCount);
-  for (const bigram of bigrams) {
-    for (const songIndex of collection.findCandidates(field, bigram)) hitCounts[songIndex]++;
-  }
-  const songIndexes: number[] = [];
-  hitCounts.forEach((hitCount, songIndex) => {
-    if (hitCount >= minCoverage * bigrams.length) songIndexes.push(songIndex);
-  });
-  return songIndexes
-    .sort((first, second) => hitCounts[second] - hitCounts[first])
-    .slice(0, MAX_CHECKED_SONGS)
-    .map((songIndex) => ({
-      songId: collection.getSongId(songIndex),
-      field,
-      coverage: getBigramCoverage(bigrams, collection.getField(songIndex, field)),
-    }))
+  return shortlistSongs(collection, field, bigrams, minCoverage * bigrams.length)
+    .map((songIndex) => {
+      const text = collection.getField(songIndex, field);
+      const coverage =
+        field === 'lyrics' ? getTrigramCoverage(key, text) : getBigramCoverage(bigrams, text);
+      return { songId: collection.getSongId(songIndex), field, coverage };
+    })
     .filter(({ coverage }) => coverage >= minCoverage);
+}
+
+/** The indexes of the songs that are candidates for the most bigrams. */
+function shortlistSongs(
+  collection: SongCollection,
+  field: SearchField,
+  bigrams: string[],
+  minHitCount: number,
+): number[] {
+  const hitCounts = new Uint8Array(collection.songCount);
+  const requiredHitCount = Math.ceil(minHitCount);
+  const songIndexes: number[] = [];
+  for (const bigram of bigrams) {
+    for (const songIndex of collection.findCandidates(field, bigram)) {
+      if (++hitCounts[songIndex] === requiredHitCount) songIndexes.push(songIndex);
+    }
+  }
+  return songIndexes
+    .sort((first, second) => hitCounts[second] - hitCounts[first] || first - second)
+    .slice(0, MAX_CHECKED_SONGS);
 }

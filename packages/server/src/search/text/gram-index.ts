@@ -2,10 +2,12 @@ import { createSharedIntegers, createStringTable, type StringTable } from './str
 
 const BUCKET_BITS = 18;
 const BUCKET_COUNT = 2 ** BUCKET_BITS;
+const MAX_ASCII_CODE = 0x7f;
 const FIBONACCI_HASH_MULTIPLIER = 0x9e3779b1;
 
 /**
  * An inverted index from the hashes of characters and character pairs to the texts that hold them.
+ * It has triples of ASCII too, whose pairs are too common to narrow a search.
  * It gives candidates: a caller checks each against the text itself.
  */
 export interface GramIndex {
@@ -57,7 +59,11 @@ function visitBuckets(text: string, visit: (bucket: number) => void): void {
   for (let index = 0; index < text.length; index++) {
     const code = text.charCodeAt(index);
     visit(hashToBucket(code));
-    if (index > 0) visit(hashToBucket((text.charCodeAt(index - 1) << 16) | code));
+    if (index === 0) continue;
+    const pair = (text.charCodeAt(index - 1) << 16) | code;
+    visit(hashToBucket(pair));
+    if (index > 1 && code <= MAX_ASCII_CODE)
+      visit(hashToBucket(pair ^ (text.charCodeAt(index - 2) << 8)));
   }
 }
 

@@ -120,6 +120,11 @@ test('a title with the wrong artist finds nothing', () => {
   expect(findTitles('柔 坂本')).toEqual([]);
 });
 
+test('character pairs that are scattered over the lyrics are no match', () => {
+  const song = createSong('歌', null, { lyrics: [{ lines: ['あい山いう川うえ空えお海おか'] }] });
+  expect(findTitles('あいうえおか', createScannedCollection([song]))).toEqual([]);
+});
+
 test('whole names rank above prefixes, prefixes above other parts, and lyrics last', () => {
   const bestFirst = [
     createSong('海'),

@@ -46,7 +46,11 @@ function addApproximateMatches(
   const [key = ''] = listQuerySpellings(query).typed;
   collections
     .flatMap((collection) => findApproximateMatches(collection, key))
-    .sort((first, second) => second.coverage - first.coverage)
+    .sort(
+      (first, second) =>
+        Number(first.field === 'lyrics') - Number(second.field === 'lyrics') ||
+        second.coverage - first.coverage,
+    )
     .forEach(({ songId, field }) => addMatch(matches, songId, field));
 }
 

@@ -1,5 +1,5 @@
 import type { Verse } from '../../catalog/tables';
-import { getBigramCoverage, listBigrams } from './bigram-coverage';
+import { getBigramCoverage, listBigrams } from './gram-coverage';
 import { joinLyricLines } from './song-document';
 
 /** Returns the line that holds the most of one of the query's `spellings`, as it is written. */

@@ -10,3 +10,12 @@ export function listBigrams(key: string): string[] {
 export function getBigramCoverage(bigrams: string[], text: string): number {
   return bigrams.filter((bigram) => text.includes(bigram)).length / bigrams.length;
 }
+
+/** The share of the characters of `key` that lie in a run of three which occurs in `text`. */
+export function getTrigramCoverage(key: string, text: string): number {
+  const isCovered = new Array<boolean>(key.length).fill(false);
+  for (let index = 0; index + 3 <= key.length; index++) {
+    if (text.includes(key.slice(index, index + 3))) isCovered.fill(true, index, index + 3);
+  }
+  return isCovered.filter(Boolean).length / key.length;
+}
