@@ -145,6 +145,28 @@ test('cards run concurrently up to the bound, and the rest wait in the queue', a
   expect(cards.filter(({ status }) => status !== 'ready')).toEqual([]);
 });
 
+test("a family's backlog does not delay another family's first card", async () => {
+  const busyOwner = await createPremiumOwner();
+  const otherClient = createCardClient(
+    await createOwner(server, { isPremium: true, person: { hometownRegion: 'JP-02' } }),
+  );
+  const { songs } = (await busyOwner.get('/songs/era?from=1965&to=1965')).body;
+  const busyClients = Array.from({ length: MAX_CONCURRENT_JOBS + 2 }, (_, index) =>
+    createCardClient(busyOwner, { songId: songs[index].id }),
+  );
+  const resumeFirstReply = model.pauseReplies();
+  await busyClients[0].open();
+  await expect.poll(() => model.requests.length).toBe(1);
+  const resumeOtherReplies = model.pauseReplies();
+  for (const client of [...busyClients, otherClient]) await client.open();
+
+  resumeFirstReply();
+  await expect.poll(() => JSON.stringify(model.requests)).toContain('青森県');
+
+  resumeOtherReplies();
+  await Promise.all([...busyClients, otherClient].map((client) => client.waitUntilSettled()));
+});
+
 test("the person's name is not sent to the model", async () => {
   const owner = await createOwner(server, { isPremium: true, person: { name: '山田ハナ' } });
   await createCardClient(owner).openAndWait();

@@ -1,9 +1,9 @@
 import { startCardQueue } from '@anouta/server/cards/card-queue';
 import { createChatTextGenerator } from '@anouta/server/cards/text-generator';
-import { sql } from 'kysely';
-import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { dropPostgresDatabase } from '../../dev/server/database-admin';
 import { createApiClient } from '../support/api-client';
+import { startDatabaseRelay } from '../support/database-relay';
 import {
   replyWithValidDraft,
   startScriptedModelServer,
@@ -71,17 +71,27 @@ test('a card that is pending past the time limit fails', async () => {
   expect((await createCardClient(owner).waitUntilSettled()).status).toBe('failed');
 });
 
-test('a card in progress survives the loss of the idle database connections', async () => {
-  const server = await startServerForTest();
+test('a card whose draft arrives during a database outage is generated again afterwards', async () => {
+  const relay = await startDatabaseRelay(databaseUrl);
+  onTestFinished(relay.stop);
+  const server = await startServerForTest({ ...serverOptions, databaseUrl: relay.databaseUrl });
   const client = createCardClient(await createOwner(server, { isPremium: true }));
+  const logWarning = vi.spyOn(server.context.logger, 'warn');
   const resumeReplies = model.pauseReplies();
   await client.open();
   await expect.poll(() => model.requests.length).toBe(1);
-  await sql`
-    select pg_terminate_backend(pid, 5000) from pg_stat_activity
-    where datname = current_database() and usename = current_user and pid <> pg_backend_pid()
-  `.execute(server.database);
+
+  relay.disconnect();
   resumeReplies();
+  await expect.poll(() => logWarning.mock.calls.flat()).toContain('storing a card failed');
+  relay.restore();
+  // Skips the rest of the lease.
+  await server.database
+    .updateTable('memoryCards')
+    .set({ leaseExpiresAt: new Date(0) })
+    .where('status', '=', 'pending')
+    .execute();
+
   expect((await client.waitUntilSettled()).status).toBe('ready');
 });
 

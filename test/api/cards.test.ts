@@ -38,6 +38,11 @@ test("another member's socket receives the pending card, then the ready one", as
   await expect.poll(() => getPayloads('card:changed')).toMatchObject([{ status: 'pending' }, card]);
 });
 
+test('a request without a body opens the Japanese card', async () => {
+  const owner = await createPremiumOwner();
+  expect((await owner.post(`/songs/${CARD_SONG_ID}/card`)).body.language).toBe('ja');
+});
+
 test('opening a song again returns the same card', async () => {
   const client = createCardClient(await createPremiumOwner());
   const card = await client.openAndWait();

@@ -29,7 +29,7 @@ export function startCardWorker(context: ServerContext, jobStore: JobStore): Car
   function startJob(card: PendingCard): void {
     const controller = new AbortController();
     const job = runCardJob(context, card, controller)
-      .catch(logError)
+      .catch((err: unknown) => context.logger.warn({ err }, 'storing a card failed'))
       .finally(() => {
         runningJobs.delete(controller);
         wake();

@@ -12,6 +12,9 @@ import type { HttpApp } from '../http/http-app';
 import { listCards } from './card-queries';
 import { openCard, regenerateCard, requireCard } from './card-rules';
 
+const optionalBodySchema = cardRequestSchema
+  .nullish()
+  .transform((body) => body ?? cardRequestSchema.parse({}));
 const cardRouteSchema = { params: songParamsSchema, response: { 200: memoryCardSchema } };
 
 export function registerCardRoutes(
@@ -23,7 +26,7 @@ export function registerCardRoutes(
     schema: {
       ...cardRouteSchema,
       summary: "Return a song's memory card, starting it if there is none",
-      body: cardRequestSchema,
+      body: optionalBodySchema,
     },
     handler: async (request) => {
       const member = await requireMember(context, request);
@@ -47,7 +50,7 @@ export function registerCardRoutes(
     schema: {
       ...cardRouteSchema,
       summary: 'Regenerate a memory card, or retry a failed one',
-      body: cardRequestSchema,
+      body: optionalBodySchema,
     },
     handler: async (request) => {
       const member = await requireMember(context, request);

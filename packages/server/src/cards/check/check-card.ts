@@ -29,8 +29,10 @@ export function checkCard(draft: CardDraft, input: CardInput): Violation[] {
     violations.push({ rule: 'story_length' });
   if (questions.length !== LIMITS.cardQuestionCount || new Set(questions).size < questions.length)
     violations.push({ rule: 'question_count' });
-  if (!usesAnyFact(story, input.yearFacts)) violations.push({ rule: 'year_fact_unused' });
-  if (!usesAnyFact(story, input.placeFacts)) violations.push({ rule: 'place_fact_unused' });
+  // A fact may name a film of the same title, so only the song's own mention is left out here.
+  const factText = draft.story.replace(input.title, '');
+  if (!usesAnyFact(factText, input.yearFacts)) violations.push({ rule: 'year_fact_unused' });
+  if (!usesAnyFact(factText, input.placeFacts)) violations.push({ rule: 'place_fact_unused' });
   return violations;
 }
 

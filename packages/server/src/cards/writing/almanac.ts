@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { LIMITS, regionSchema } from '@anouta/core';
-import { parse } from 'csv-parse/sync';
+import { join } from 'node:path';
+import { LIMITS, regionSchema, songYearSchema } from '@anouta/core';
 import { z } from 'zod';
+import { BUILT_IN_DIRECTORY } from '../../catalog/built-in/catalog-files';
+import { parseRows } from '../../catalog/built-in/catalog-rows';
 
-const ALMANAC_DIRECTORY = new URL('../../../../../catalog/almanac/', import.meta.url);
 const KEYWORD_MARKUP = /\[(.+?)\]/g;
 
 const topicSchema = z.enum([
@@ -34,14 +35,11 @@ const sentenceSchema = z
     keywords: Array.from(markup.matchAll(KEYWORD_MARKUP), (match) => match[1]),
   }));
 
-const yearSchema = z
-  .string()
-  .regex(/^\d{4}$/)
-  .transform(Number);
+const yearSchema = z.coerce.number().pipe(songYearSchema);
 
 const entrySchema = z.object({
   from: yearSchema,
-  to: yearSchema.or(z.literal('').transform((): number => LIMITS.maxSongYear)),
+  to: yearSchema.default(LIMITS.maxSongYear),
   topic: topicSchema,
   ja: sentenceSchema,
   en: sentenceSchema,
@@ -54,20 +52,10 @@ export const ALMANAC = {
   places: readEntries('places.csv', entrySchema.extend({ region: regionSchema })),
 };
 
-function readEntries<Entry>(fileName: string, schema: z.ZodType<Entry>): Entry[] {
-  const rows = parse(readFileSync(new URL(fileName, ALMANAC_DIRECTORY)), {
-    columns: true,
-    bom: true,
-    trim: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-  });
-  return rows.map((row) => {
-    const { data, error } = schema.safeParse(row);
-    if (error)
-      throw new Error(
-        `Invalid row in ${fileName}: ${JSON.stringify(row)}\n${z.prettifyError(error)}`,
-      );
-    return data;
-  });
+function readEntries<Schema extends z.ZodObject>(
+  fileName: string,
+  schema: Schema,
+): z.output<Schema>[] {
+  const path = `almanac/${fileName}`;
+  return parseRows({ path, bytes: readFileSync(join(BUILT_IN_DIRECTORY, path)) }, schema);
 }
