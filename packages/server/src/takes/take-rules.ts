@@ -6,6 +6,7 @@ import {
   type Take,
   type TakeList,
 } from '@anouta/core';
+import { hasTune } from '@anouta/melody';
 import type { Member } from '../accounts/caller';
 import { requireSong } from '../catalog/song-rules';
 import type { ServerContext } from '../context';
@@ -75,7 +76,7 @@ export async function addHumTake(
   songId: string,
   { id, pitchLine }: HumTakeRequest,
 ): Promise<Take> {
-  if (!pitchLine.some(Boolean)) throw createNoTuneError();
+  if (!hasTune(pitchLine)) throw createNoTuneError();
   return storeTake(context, member, { id, songId, source: 'hum', pitchLine });
 }
 
