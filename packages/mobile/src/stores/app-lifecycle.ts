@@ -2,14 +2,21 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState, type AppStateStatus } from 'react-native';
 import { familyAccessLost } from '../services/api/api-client';
 import { queryClient } from '../services/api/query-client';
+import { invalidateSongQueries } from '../services/api/song-queries';
 import { configureAudioSession } from '../services/audio/audio-session';
 import { sessionEnded } from '../services/auth/session-tokens';
 import { logError } from '../services/errors/log-error';
+import {
+  familySocketRejected,
+  refetchNeeded,
+  subscribeToFamilyEvent,
+} from '../services/realtime/family-socket';
 import {
   checkConnection,
   startConnectivityMonitor,
   useConnectivityStore,
 } from './connectivity-store';
+import { renewFamilyConnection, startFamilyConnection } from './family-connection';
 import { familyDataCleared, waitForHydration } from './persisted-store';
 import { stopPlayback } from './player-store';
 import { refreshDeviceLanguage } from './preferences-store';
@@ -24,7 +31,7 @@ export async function startApp(): Promise<void> {
   AppState.addEventListener('change', handleAppStateChange);
   useConnectivityStore.subscribe(({ isOnline }) => {
     onlineManager.setOnline(isOnline);
-    if (isOnline) refreshActiveAccount();
+    if (isOnline) renewFamilyConnection();
   });
   familyAccessLost.subscribe(refreshActiveAccount);
   sessionEnded.subscribe(stopPlayback);
@@ -32,6 +39,14 @@ export async function startApp(): Promise<void> {
     stopPlayback();
     queryClient.removeQueries();
   });
+
+  // Fetching the account renews an expired token, and detects an ended session or a removal.
+  familySocketRejected.subscribe(refreshActiveAccount);
+  refetchNeeded.subscribe(refreshActiveAccount);
+  refetchNeeded.subscribe(refreshSongs);
+  subscribeToFamilyEvent('family:changed', refreshActiveAccount);
+  subscribeToFamilyEvent('song:changed', refreshSongs);
+  startFamilyConnection();
 
   await restoreSession();
 }
@@ -43,10 +58,14 @@ function handleAppStateChange(state: AppStateStatus): void {
   if (state === 'active') {
     refreshDeviceLanguage();
     checkConnection().catch(logError);
-    refreshActiveAccount();
+    renewFamilyConnection();
   }
 }
 
 function refreshActiveAccount(): void {
   if (useSessionStore.getState().status === 'active') refreshAccount().catch(logError);
+}
+
+function refreshSongs(): void {
+  invalidateSongQueries().catch(logError);
 }

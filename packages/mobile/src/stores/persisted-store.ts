@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { logError } from '../services/errors/log-error';
 import { createEmitter } from '../services/events/emitter';
+import { createStateStorage, type StateStorage } from '../services/storage/state-storage';
 
 interface PersistedStoreOptions<State> {
   name: string;
@@ -17,10 +17,8 @@ interface PersistedStoreOptions<State> {
   migrate?: (storedState: unknown, storedVersion: number) => Partial<State>;
 }
 
-export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
-  /** Resolves once the latest state is on disk, and rejects if that write failed. */
-  waitForWrite(): Promise<void>;
-};
+export type PersistedStore<State> = UseBoundStore<StoreApi<State>> &
+  Pick<StateStorage<State>, 'waitForWrite'>;
 
 /** Fires on sign-out, and when the user or the family changes. */
 export const familyDataCleared = createEmitter();
@@ -36,23 +34,14 @@ export function createPersistedStore<State extends object>({
   partialize = (state): State => state,
   migrate = (): State => initialState,
 }: PersistedStoreOptions<State>): PersistedStore<State> {
-  let latestWrite = Promise.resolve();
-  const storage: StateStorage = {
-    getItem: (key) => AsyncStorage.getItem(key),
-    removeItem: (key) => AsyncStorage.removeItem(key),
-    setItem(key, value) {
-      latestWrite = AsyncStorage.setItem(key, value);
-      return latestWrite.catch(logError);
-    },
-  };
-
+  const storage = createStateStorage<Partial<State>>();
   const store = create<State>()(
     persist(() => initialState, {
       name: `anouta.${name}`,
       version,
       partialize,
       migrate,
-      storage: createJSONStorage(() => storage),
+      storage,
       skipHydration: true,
       onRehydrateStorage: () => (_state, error) => {
         if (error) logError(error);
@@ -62,7 +51,7 @@ export function createPersistedStore<State extends object>({
 
   hydrations.push(store.persist.rehydrate());
   if (scope === 'family') familyDataCleared.subscribe(() => store.setState(initialState, true));
-  return Object.assign(store, { waitForWrite: () => latestWrite });
+  return Object.assign(store, { waitForWrite: storage.waitForWrite });
 }
 
 /** Resolves once every store has been read from disk. No screen renders before that. */

@@ -17,19 +17,20 @@ import {
 import { sendRequest } from './api-client';
 import { queryClient } from './query-client';
 
-const ROOT_KEY = 'songs';
+/** `invalidateSongQueries` refetches every query whose key starts with this. */
+export const SONG_QUERY_KEY = 'songs';
 
 export function useEraSongs(birthYear: number): UseQueryResult<SongList> {
   const params = getEraYears(birthYear);
   return useQuery({
-    queryKey: [ROOT_KEY, 'era', params],
+    queryKey: [SONG_QUERY_KEY, 'era', params],
     queryFn: ({ signal }) => sendRequest<SongList>({ url: '/songs/era', params, signal }),
   });
 }
 
 export function useHummableSongs(language: Language): UseInfiniteQueryResult<Song[]> {
   return useInfiniteQuery({
-    queryKey: [ROOT_KEY, 'hummable', language],
+    queryKey: [SONG_QUERY_KEY, 'hummable', language],
     queryFn: ({ pageParam: cursor, signal }) =>
       sendRequest<SongPage>({ url: '/songs/hummable', params: { language, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
@@ -41,7 +42,7 @@ export function useHummableSongs(language: Language): UseInfiniteQueryResult<Son
 /** Keeps the previous matches on screen while those for `query` load. Idle when it is empty. */
 export function useSongSearch(query: string): UseQueryResult<SongMatchList> {
   return useQuery({
-    queryKey: [ROOT_KEY, 'search', query],
+    queryKey: [SONG_QUERY_KEY, 'search', query],
     queryFn: ({ signal }) =>
       sendRequest<SongMatchList>({ url: '/songs', params: { q: query }, signal }),
     enabled: query !== '',
@@ -51,12 +52,25 @@ export function useSongSearch(query: string): UseQueryResult<SongMatchList> {
 
 export function useSongDetail(songId: string): UseQueryResult<SongDetail> {
   return useQuery({
-    queryKey: [ROOT_KEY, 'detail', songId],
+    queryKey: [SONG_QUERY_KEY, 'detail', songId],
     queryFn: ({ signal }) => sendRequest<SongDetail>({ url: `/songs/${songId}`, signal }),
+  });
+}
+
+export function useHiddenSongs(): UseQueryResult<SongList> {
+  return useQuery({
+    queryKey: [SONG_QUERY_KEY, 'hidden'],
+    queryFn: ({ signal }) => sendRequest<SongList>({ url: '/hidden-songs', signal }),
   });
 }
 
 /** Refetches song lists and details, after a song is hidden, added or deleted. */
 export function invalidateSongQueries(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [ROOT_KEY] });
+  return queryClient.invalidateQueries({ queryKey: [SONG_QUERY_KEY] });
+}
+
+/** Sets or clears "Don't suggest this song". Resolves once the song queries show the change. */
+export async function setSongHidden(songId: string, isHidden: boolean): Promise<void> {
+  await sendRequest({ method: isHidden ? 'PUT' : 'DELETE', url: `/hidden-songs/${songId}` });
+  await invalidateSongQueries();
 }
