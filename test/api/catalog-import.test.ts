@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { synthesizeHum } from '../../dev/synthesize-hum';
 import { importCsv, TUNE_FILES, writeImportFiles } from '../support/import-files';
-import { createAbcFile } from '../support/score-files';
+import { createAbcFile, TEST_TUNES } from '../support/score-files';
 import { startSuiteServer } from '../support/suite-server';
 import { createOwner } from '../support/test-users';
 
@@ -87,8 +87,19 @@ describe('running an import again', () => {
     expect(await getCatalogFingerprint()).toEqual(expected);
   });
 
-  it('replaces the melody of a song whose file was replaced', async () => {
-    const csvPath = await writeImportFiles('title,melody\nMisfiled,march.abc');
+  it('keeps the first melody when another list has its own transcription', async () => {
+    await importCsv(server, 'title,melody\nShared,march.abc');
+    const files = { 'slow.abc': createAbcFile(TEST_TUNES.march) };
+    expect(await importCsv(server, 'title,melody\nShared,slow.abc', files)).toMatchObject([
+      { outcome: 'unchanged' },
+    ]);
+  });
+
+  it.each([
+    ['an imported', 'Misfiled'],
+    ['a built-in', '青い山脈'],
+  ])('replaces the melody of %s song whose file was replaced', async (_name, title) => {
+    const csvPath = await writeImportFiles(`title,melody\n${title},march.abc`);
     await importCatalog(database, { csvPath });
     await writeFile(join(dirname(csvPath), 'march.abc'), TUNE_FILES['lament.abc']);
     const { results } = await importCatalog(database, { csvPath });

@@ -13,6 +13,8 @@ export interface Beat {
 
 /** A note that covers less of a beat than this is an early attack or a late release. */
 const MIN_OVERLAP_SHARE = 0.15;
+/** Bounds the work for a file whose notes are never released. */
+const MAX_BEATS_PER_NOTE = 32;
 
 /** Divides each bar evenly into beats, and records which of `notes`, in time order, sound in each. */
 export function listBeats(notes: Note[], barStartSeconds: number[], beatsPerBar: number): Beat[] {
@@ -34,8 +36,9 @@ export function listBeats(notes: Note[], barStartSeconds: number[], beatsPerBar:
     while (firstIndex < beats.length && getEndSeconds(beats[firstIndex]) <= note.startSeconds) {
       firstIndex++;
     }
-    for (let index = firstIndex; beats[index]?.startSeconds < getEndSeconds(note); index++) {
-      addNote(beats[index], note);
+    for (const beat of beats.slice(firstIndex, firstIndex + MAX_BEATS_PER_NOTE)) {
+      if (beat.startSeconds >= getEndSeconds(note)) break;
+      addNote(beat, note);
     }
   }
   return beats;

@@ -7,7 +7,7 @@ export const SCORE_LIMITS = {
   maxMidiBytes: 2 * MEBIBYTE,
   maxAbcBytes: 64 * 1024,
   /** Applies to a .musicxml file, to an .mxl archive, and to the score unpacked from it. */
-  maxMusicXmlBytes: 16 * MEBIBYTE,
+  maxMusicXmlBytes: 8 * MEBIBYTE,
   maxBarCount: 5_000,
   maxNoteCount: 100_000,
   maxDurationSeconds: 3_600,

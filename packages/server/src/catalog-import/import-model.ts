@@ -30,13 +30,16 @@ export interface ImportRow {
   id: string | undefined;
   /** The id for a new song when there is no id cell. An unchanged row always yields the same. */
   derivedId: string;
+  /** Absolute. */
+  melodyPath: string | undefined;
   fields: SongFields;
 }
 
 export interface CatalogSong {
   id: string;
   isBuiltIn: boolean;
-  hasBuiltInMelody: boolean;
+  /** The file from which its melody was imported. */
+  melodyPath: string | undefined;
   /** The English title and the aliases. */
   otherTitles: string[];
   /** The artist's reading and English name. */
@@ -61,6 +64,10 @@ export type RowResult =
 
 export function listGivenFields({ fields }: ImportRow | CatalogSong): FieldName[] {
   return (Object.keys(fields) as FieldName[]).filter((field) => fields[field] !== undefined);
+}
+
+export function hasSameMelodyFile(row: ImportRow, song: CatalogSong): boolean {
+  return row.melodyPath !== undefined && row.melodyPath === song.melodyPath;
 }
 
 export function describeSong({ id, fields: { title, artist, year } }: CatalogSong): string {

@@ -44,12 +44,12 @@ export async function loadRow(
   }
 
   const { title, artist, year } = plainFields;
-  // The path, not the content, so that a corrected file still belongs to the same song.
   const melodyPath = melody && resolvePath(baseDirectory, melody);
   return {
     line: csvRow.line,
     id,
     derivedId: createContentId(JSON.stringify([title, artist, year, melodyPath])),
+    melodyPath,
     fields: {
       ...plainFields,
       ...(lyrics && parseLyrics(lyrics)),

@@ -1,6 +1,7 @@
 import {
   type CatalogSong,
   describeSong,
+  hasSameMelodyFile,
   type ImportRow,
   listGivenFields,
   type MatchBasis,
@@ -32,7 +33,7 @@ export function matchRow(row: ImportRow, songs: SongIndex, outlines: OutlinesByM
     .map(([song, titleMatch]) => ({
       song,
       titleMatch,
-      evidence: collectEvidence(row.fields, song, outlines),
+      evidence: collectEvidence(row, song, outlines),
     }))
     .filter(hasConvincingTitle);
   const plausible = candidates.filter(({ evidence }) => listAspects(evidence, false).length === 0);
@@ -77,7 +78,7 @@ function checkIdentifiedSong(
   const isSameSong =
     !row.id ||
     hasSimilarTitle(song, row.fields.title) ||
-    collectEvidence(row.fields, song, outlines).melody;
+    collectEvidence(row, song, outlines).melody;
   if (isSameSong) return { kind: 'existing', song, basis: 'id' };
   return {
     kind: 'ambiguous',
@@ -85,11 +86,11 @@ function checkIdentifiedSong(
   };
 }
 
-/** Recordings of one built-in tune need not be told apart for a row that brings only that tune. */
+/** Recordings of one tune need not be told apart for a row that brings only that tune. */
 function isRedundantRow(row: ImportRow, candidates: Candidate[]): boolean {
   return (
     candidates.length > 0 &&
-    candidates.every(({ song, evidence }) => song.hasBuiltInMelody && evidence.melody) &&
+    candidates.every(({ evidence }) => evidence.melody) &&
     listGivenFields(row).every((field) => field === 'title' || field === 'melodyId')
   );
 }
@@ -114,6 +115,7 @@ function keepBestCandidates(row: ImportRow, candidates: Candidate[]): Candidate[
 
 /** Counts the agreements. The main title, as against a reading or an alias, breaks a tie. */
 function rateCandidate(row: ImportRow, { song, evidence }: Candidate): number {
+  if (hasSameMelodyFile(row, song)) return Infinity;
   const hasSameMainTitle = foldTitle(song.fields.title) === foldTitle(row.fields.title);
   return listAspects(evidence, true).length + (hasSameMainTitle ? 0.5 : 0);
 }

@@ -20,7 +20,7 @@ function createSong(
   return {
     id,
     isBuiltIn: true,
-    hasBuiltInMelody: Boolean(fields.melodyId),
+    melodyPath: undefined,
     otherTitles: [],
     otherArtistNames: [],
     fields,
@@ -52,6 +52,7 @@ function planRows(songs: CatalogSong[], ...rows: (SongFields & { id?: string })[
   const importRows = rows.map(({ id, ...fields }, rowIndex) => ({
     line: rowIndex + 2,
     id,
+    melodyPath: undefined,
     derivedId: `new-${rowIndex + 2}`,
     fields,
   }));

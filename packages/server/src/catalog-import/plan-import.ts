@@ -3,6 +3,7 @@ import {
   describeSong,
   type FieldName,
   getColumnName,
+  hasSameMelodyFile,
   type ImportRow,
   listGivenFields,
   type MatchBasis,
@@ -17,7 +18,6 @@ import type { SongIndex } from './song-index';
 const CONTENT_FIELDS: FieldName[] = [
   'japaneseLyrics',
   'englishLyrics',
-  'melodyId',
   'preview',
   'artwork',
   'rights',
@@ -95,11 +95,11 @@ function applyRow(plan: Plan, row: ImportRow, match: RowMatch): RowResult {
   return result;
 }
 
-function createSong({ line, id, derivedId, fields }: ImportRow): RowResult {
+function createSong({ line, id, derivedId, melodyPath, fields }: ImportRow): RowResult {
   const song: CatalogSong = {
     id: id ?? derivedId,
     isBuiltIn: false,
-    hasBuiltInMelody: false,
+    melodyPath,
     otherTitles: [],
     otherArtistNames: [],
     fields: { ...fields },
@@ -120,8 +120,9 @@ function updateSong(plan: Plan, row: ImportRow, song: CatalogSong, basis: MatchB
   const settledFields = new Set(earlierRows.flatMap(listGivenFields));
   const changedFields = listGivenFields(row)
     .filter((field) => !settledFields.has(field) && song.fields[field] !== row.fields[field])
-    .filter((field) => basis === 'id' || isOpenToImport(song, field));
+    .filter((field) => basis === 'id' || canSetField(row, song, field));
   for (const field of changedFields) song.fields = { ...song.fields, [field]: row.fields[field] };
+  if (changedFields.includes('melodyId')) song.melodyPath = row.melodyPath;
   return {
     line: row.line,
     outcome: changedFields.length > 0 ? 'updated' : 'unchanged',
@@ -139,18 +140,14 @@ function findConflict(
 ): FieldName | undefined {
   if (compareMelodies(fields, otherFields, outlines) === false) return 'melodyId';
   return CONTENT_FIELDS.find(
-    (field) =>
-      field !== 'melodyId' &&
-      fields[field] &&
-      otherFields[field] &&
-      fields[field] !== otherFields[field],
+    (field) => fields[field] && otherFields[field] && fields[field] !== otherFields[field],
   );
 }
 
-/** A built-in tune stays: it has chords, and the songs that share it do not compete in a search. */
-function isOpenToImport(song: CatalogSong, field: FieldName): boolean {
-  if (field === 'melodyId') return !song.hasBuiltInMelody;
-  return CONTENT_FIELDS.includes(field) || song.fields[field] === undefined;
+function canSetField(row: ImportRow, song: CatalogSong, field: FieldName): boolean {
+  if (song.fields[field] === undefined) return true;
+  // A corrected file replaces its melody, but a second transcription of the same tune does not.
+  return field === 'melodyId' ? hasSameMelodyFile(row, song) : CONTENT_FIELDS.includes(field);
 }
 
 function appendRow(

@@ -13,6 +13,10 @@ describe('parseRow', () => {
     },
   );
 
+  it('joins a title that is wrapped in its cell', () => {
+    expect(parseCells({ title: 'Moon \nRiver' }).title).toBe('Moon River');
+  });
+
   it('takes 不明 for no year', () => {
     expect(parseCells({ year: '不明' }).year).toBeUndefined();
   });
@@ -27,6 +31,7 @@ describe('parseRow', () => {
     ['an unknown genre', { genre: 'polka' }, 'genre "polka" must be one of'],
     ['an id that cannot be in a URL', { id: 'a/b' }, 'id "a/b" must be'],
     ['an overlong title', { title: 'a'.repeat(201) }, 'at most 200 characters'],
+    ['a terminal colour code', { title: '\u001b[32mA' }, 'control characters'],
     ['NUL', { artist: 'a\0b' }, 'must not contain NUL'],
   ])('rejects %s', (_name, cells, expected) => {
     expect(() => parseCells(cells)).toThrow(expected);

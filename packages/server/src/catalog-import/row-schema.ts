@@ -33,7 +33,10 @@ const UNKNOWN_YEAR = /^(n\/?a|#n\/a|null|unknown|不明|不詳|[-–—?？])$/i
 const YEAR_IN_DATE = /^(\d{4})[-/.年]\d|^\d{1,2}[-/.]\d{1,2}[-/.](\d{4})\b/;
 const MAX_QUOTED_LENGTH = 40;
 
-const nameSchema = createTextSchema(1, IMPORT_LIMITS.maxNameLength).normalize();
+const nameSchema = createTextSchema(1, IMPORT_LIMITS.maxNameLength)
+  .normalize()
+  .overwrite((text) => text.replace(/\s*[\t\n]\s*/g, ' '))
+  .regex(/^\P{Cc}*$/u, 'must not contain control characters');
 const referenceSchema = createTextSchema(1, IMPORT_LIMITS.maxReferenceLength);
 
 const rowSchema = z.object({

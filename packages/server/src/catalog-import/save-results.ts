@@ -19,9 +19,9 @@ export async function saveResults(
 ): Promise<void> {
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const newSongs: NewSong[] = [];
-  for (const [{ id, fields }, changes] of collectChanges(results)) {
+  for (const [{ id, melodyPath, fields }, changes] of collectChanges(results)) {
     const record = recordsById.get(id);
-    const columns = convertToColumns(changes, record);
+    const columns = { ...convertToColumns(changes, record), melodyPath };
     if (record) await updateSongColumns(transaction, id, columns);
     else newSongs.push({ ...columns, id, title: fields.title });
   }

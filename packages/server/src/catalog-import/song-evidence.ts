@@ -2,7 +2,13 @@ import type { Genre } from '@anouta/core';
 import { isSameTune } from '@anouta/melody/scores';
 
 import { isSameArtist } from './artist-comparison';
-import type { CatalogSong, OutlinesByMelodyId, SongFields } from './import-model';
+import {
+  type CatalogSong,
+  hasSameMelodyFile,
+  type ImportRow,
+  type OutlinesByMelodyId,
+  type SongFields,
+} from './import-model';
 
 /** Whether a row and a song agree. `undefined` means that one of them does not say. */
 export interface Evidence {
@@ -17,18 +23,18 @@ const MAX_YEAR_DIFFERENCE = 1;
 const UNCREDITED_GENRES: (Genre | undefined)[] = ['shoka', 'doyo', 'traditional'];
 
 export function collectEvidence(
-  row: SongFields,
+  row: ImportRow,
   song: CatalogSong,
   outlines: OutlinesByMelodyId,
 ): Evidence {
-  const melody = compareMelodies(row, song.fields, outlines);
-  const artist = compareArtists(row, song);
+  const melody = hasSameMelodyFile(row, song) || compareMelodies(row.fields, song.fields, outlines);
+  const artist = compareArtists(row.fields, song);
   // A list may name the composer of such a song, which is no reason to doubt a matching tune.
   const isCreditOpen = melody && song.isBuiltIn && UNCREDITED_GENRES.includes(song.fields.genre);
   return {
     melody,
     artist: isCreditOpen && !artist ? undefined : artist,
-    year: compareYears(row, song.fields),
+    year: compareYears(row.fields, song.fields),
   };
 }
 

@@ -12,7 +12,7 @@ export function convertToCatalogSong(record: SongRecord): CatalogSong {
   return {
     id,
     isBuiltIn,
-    hasBuiltInMelody: melodyId !== null && !record.importedFields.includes('melodyId'),
+    melodyPath: record.melodyPath ?? undefined,
     otherTitles: [record.titleEn, ...record.aliases].filter((title) => title !== null),
     otherArtistNames: [record.artistReading, record.artistEn].filter((name) => name !== null),
     fields: {

@@ -42,7 +42,9 @@ function printProgress(loadedRowCount: number, rowCount: number): void {
 
 // npm runs a script in the project's root, and keeps the caller's directory in INIT_CWD.
 const csvPath = resolve(process.env.INIT_CWD ?? '', command.positionals[1]);
-const { encoding, 'dry-run': isDryRun } = command.values;
+const { encoding } = command.values;
+// Without the `--` separator, npm takes --dry-run for its own option and still runs the script.
+const isDryRun = command.values['dry-run'] || process.env.npm_config_dry_run === 'true';
 const database = createDatabase(createPool(getDatabaseUrl(), createLogger('warn')));
 try {
   await migrateDatabase(database);

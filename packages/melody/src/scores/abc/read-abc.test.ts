@@ -34,6 +34,10 @@ describe('ABC pitches', () => {
     expect(readLetters('[CEG] [DFA]')).toBe('GA');
   });
 
+  it('leaves out a voice overlay', () => {
+    expect(readLetters('"^A & B"C2 D2 & e4 :| F4')).toBe('CDCDF');
+  });
+
   it('finds the tune in the second voice', () => {
     expect(readLetters('V:1\nC,,4 | G,,4 |\nV:2\nE F G2 | A B G2 |')).toBe('EFGABG');
   });

@@ -35,7 +35,7 @@ function parseTune(text: string): TuneObject {
   if (!/^K:/m.test(text)) throw new ScoreError('not an ABC file: it has no K: line');
   let tunes: TuneObject[];
   try {
-    tunes = abcjs.parseOnly(text.replace(/\r\n?/g, '\n'));
+    tunes = abcjs.parseOnly(removeOverlays(text.replace(/\r\n?/g, '\n')));
   } catch (cause) {
     throw new ScoreError(`invalid ABC file: ${String(cause)}`, { cause });
   }
@@ -43,4 +43,9 @@ function parseTune(text: string): TuneObject {
     throw new ScoreError(`the ABC file holds ${tunes.length} tunes; expected 1`);
   }
   return tunes[0];
+}
+
+/** An overlay (`&` to the bar line) is an inner voice, and abcjs takes quadratic time over many. */
+function removeOverlays(text: string): string {
+  return text.replace(/(?<quotedText>"[^"\n]*")|&[^|:\n]*/g, '$<quotedText>');
 }

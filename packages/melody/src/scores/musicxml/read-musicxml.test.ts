@@ -110,6 +110,11 @@ describe('MusicXML files', () => {
     expect(readScore(archive, 'a.mxl').notes).toMatchObject([{ pitch: 62 }]);
   });
 
+  it('reads UTF-16, as some notation programs write it', () => {
+    const file = Buffer.from(`\ufeff${createMusicXmlFile([D])}`, 'utf16le');
+    expect(readScore(file, 'a.musicxml').notes).toMatchObject([{ pitch: 62 }]);
+  });
+
   it('rejects an .mxl that unpacks past the limit', () => {
     const archive = zipSync({ 'a.xml': new Uint8Array(SCORE_LIMITS.maxMusicXmlBytes + 1) });
     expect(() => readScore(archive, 'a.mxl')).toThrow(

@@ -1,3 +1,4 @@
+import { legacyHookDecode as decodeByByteOrderMark } from '@exodus/bytes/encoding-lite.js';
 import { XMLParser } from 'fast-xml-parser';
 
 import { ScoreError } from '../score-error';
@@ -29,7 +30,7 @@ const parser = new XMLParser({
 export function parseXml(bytes: Uint8Array): XmlElement {
   let root: XmlElement | undefined;
   try {
-    [root] = convertNodes(parser.parse(new TextDecoder().decode(bytes), true));
+    [root] = convertNodes(parser.parse(decodeByByteOrderMark(bytes), true));
   } catch (cause) {
     throw new ScoreError(`invalid XML: ${String(cause).slice(0, 200)}`, { cause });
   }

@@ -41,6 +41,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       popularity_rank integer not null default 1000000,
       lyrics jsonb not null default '[]',
       melody_id text references melodies on delete set null,
+      melody_path text,
       preview_url text,
       preview_media_id text references media,
       artwork_url text,
