@@ -5,6 +5,7 @@ export * from './rules/code-input';
 export * from './rules/era-years';
 export * from './rules/japanese-era';
 export * from './rules/quota-month';
+export * from './rules/sensitive-periods';
 export * from './rules/text-length';
 export * from './rules/year-input';
 export * from './schemas/accounts';

@@ -7,3 +7,7 @@ export interface YearRange {
 export function getEraYears(birthYear: number): YearRange {
   return { from: birthYear + 10, to: birthYear + 30 };
 }
+
+export function includesYear({ from, to }: YearRange, year: number): boolean {
+  return from <= year && year <= to;
+}

@@ -1,9 +1,8 @@
-import { LANGUAGES, LIMITS, REGION_NAMES, REGIONS } from '@anouta/core';
+import { includesYear, LANGUAGES, LIMITS, REGION_NAMES, REGIONS } from '@anouta/core';
 import { expect, test } from 'vitest';
 import { checkDates } from '../check/check-dates';
 import { checkStoryWording, normalizeText } from '../check/check-wording';
 import { ALMANAC } from './almanac';
-import { includesYear } from './card-setting';
 
 const YEARS = Array.from({ length: 76 }, (_, index) => 1925 + index);
 

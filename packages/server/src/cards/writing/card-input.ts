@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 import {
+  includesYear,
+  isSensitiveSetting,
   LIMITS,
   REGION_NAMES,
   type CardSetting,
@@ -7,7 +9,7 @@ import {
   type SongSummary,
 } from '@anouta/core';
 import { ALMANAC, type AlmanacEntry, type Topic } from './almanac';
-import { includesYear, isSensitiveSetting, isWarYear } from './card-setting';
+import { isWarYear } from './card-setting';
 
 const VERSION_COUNT = LIMITS.maxCardRegenerations + 1;
 /** An English story has room for about a third of the words that a Japanese one has. */

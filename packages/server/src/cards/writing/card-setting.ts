@@ -1,22 +1,10 @@
-import type { CardSetting, Person, Region, YearRange } from '@anouta/core';
+import { includesYear, type CardSetting, type Person, type YearRange } from '@anouta/core';
 
 const MIN_AGE_AT_RELEASE = 5;
 /** In order of preference. The first that falls outside `WAR_YEARS` is used. */
 const CHILDHOOD_AGES = [10, 11, 12, 9, 8, 7, 6];
 
 const WAR_YEARS: YearRange = { from: 1937, to: 1947 };
-
-/** Naming one of these years with its place would itself point to a war or a disaster. */
-const SENSITIVE_PERIODS: (YearRange & { regions?: Region[] })[] = [
-  { from: 1944, to: 1945 },
-  { from: 1937, to: 1949, regions: ['JP-34', 'JP-42', 'JP-47'] }, // Hiroshima, Nagasaki, Okinawa
-  { from: 1948, to: 1948, regions: ['JP-18'] }, // Fukui earthquake
-  { from: 1959, to: 1959, regions: ['JP-23', 'JP-24'] }, // Isewan typhoon
-  { from: 1995, to: 1995, regions: ['JP-28'] }, // Kobe earthquake
-  { from: 2011, to: 2012, regions: ['JP-03', 'JP-04', 'JP-07'] }, // Tohoku earthquake
-  { from: 2016, to: 2016, regions: ['JP-43'] }, // Kumamoto earthquakes
-  { from: 2024, to: 2024, regions: ['JP-17'] }, // Noto earthquake
-];
 
 /** A `songYear` after `currentYear` is a typing error, and is treated as missing. */
 export function getCardSetting(
@@ -46,16 +34,6 @@ export function getCardSetting(
   );
 }
 
-export function includesYear({ from, to }: YearRange, year: number): boolean {
-  return from <= year && year <= to;
-}
-
 export function isWarYear(year: number): boolean {
   return includesYear(WAR_YEARS, year);
-}
-
-export function isSensitiveSetting({ year, region }: CardSetting): boolean {
-  return SENSITIVE_PERIODS.some(
-    (period) => includesYear(period, year) && (period.regions?.includes(region) ?? true),
-  );
 }
