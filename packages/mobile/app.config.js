@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { withGradleProperties } = require('expo/config-plugins');
 
 const BACKGROUND_COLOR = '#050505';
 const MICROPHONE_TEXT = {
@@ -16,6 +17,15 @@ function createLocale(appName, microphoneText) {
     ios: { CFBundleDisplayName: appName, NSMicrophoneUsageDescription: microphoneText },
     android: { app_name: appName },
   };
+}
+
+/** Android's default of 6 MB is too small for the offline cache of a large album. */
+function withAsyncStorageSize(config) {
+  const property = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' };
+  return withGradleProperties(config, (mod) => {
+    mod.modResults = [...mod.modResults.filter(({ key }) => key !== property.key), property];
+    return mod;
+  });
 }
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -55,6 +65,7 @@ module.exports = {
     ],
   },
   plugins: [
+    withAsyncStorageSize,
     'expo-apple-authentication',
     'expo-font',
     ['expo-audio', { microphonePermission: MICROPHONE_TEXT.en, enableBackgroundPlayback: false }],

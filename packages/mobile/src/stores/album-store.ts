@@ -40,16 +40,19 @@ export function resolveSong(summary: SongSummary): Song {
   return findAlbumItem(summary.id)?.song ?? { ...summary, ...defaults };
 }
 
-/** As on the server, a new song or a new reaction moves the item to the top. */
-export function upsertAlbumItem({ song, reactionCounts }: AlbumItem): void {
-  const item = { song, reactionCounts };
-  const previous = findAlbumItem(song.id);
+/** As on the server, a new song or a new reaction moves `item` to the top. */
+export function mergeAlbumItem(items: AlbumItem[], item: AlbumItem): AlbumItem[] {
+  const previous = items.find(({ song }) => song.id === item.song.id);
   const hasNewActivity =
-    !previous || sumCounts(reactionCounts) > sumCounts(previous.reactionCounts);
+    !previous || sumCounts(item.reactionCounts) > sumCounts(previous.reactionCounts);
+  return hasNewActivity
+    ? [item, ...items.filter((other) => other !== previous)]
+    : items.map((other) => (other === previous ? item : other));
+}
+
+export function upsertAlbumItem({ song, reactionCounts }: AlbumItem): void {
   useAlbumStore.setState(({ items }) => ({
-    items: hasNewActivity
-      ? [item, ...items.filter((other) => other !== previous)]
-      : items.map((other) => (other === previous ? item : other)),
+    items: mergeAlbumItem(items, { song, reactionCounts }),
   }));
 }
 

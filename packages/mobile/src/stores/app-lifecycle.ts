@@ -11,6 +11,7 @@ import {
   refetchNeeded,
   subscribeToFamilyEvent,
 } from '../services/realtime/family-socket';
+import { startAlbumSync } from './album-sync';
 import {
   checkConnection,
   startConnectivityMonitor,
@@ -20,7 +21,10 @@ import { renewFamilyConnection, startFamilyConnection } from './family-connectio
 import { familyDataCleared, waitForHydration } from './persisted-store';
 import { stopPlayback } from './player-store';
 import { refreshDeviceLanguage } from './preferences-store';
+import { startPushNotifications } from './push-notifications';
+import { reactionRefused, startReactionSync } from './reaction-sync';
 import { refreshAccount, restoreSession, useSessionStore } from './session-store';
+import { startTalkSync } from './talk-sync';
 
 /** Connects the stores to device events for the life of the process, and restores the session. */
 export async function startApp(): Promise<void> {
@@ -46,6 +50,13 @@ export async function startApp(): Promise<void> {
   refetchNeeded.subscribe(refreshSongs);
   subscribeToFamilyEvent('family:changed', refreshActiveAccount);
   subscribeToFamilyEvent('song:changed', refreshSongs);
+  // No event announces that a plan has expired, so a refusal can be the first sign of it.
+  reactionRefused.subscribe(refreshActiveAccount);
+
+  startReactionSync();
+  startAlbumSync();
+  startTalkSync();
+  startPushNotifications();
   startFamilyConnection();
 
   await restoreSession();

@@ -3,6 +3,8 @@ import type { FailureReason } from '../services/errors/app-error';
 import { findAlbumItem, ZERO_COUNTS, type AlbumItem } from './album-store';
 import { createPersistedStore } from './persisted-store';
 
+export type SyncState = 'local' | 'synced' | 'refused';
+
 export interface QueuedReaction {
   /** `update` changes the note. `cancel` undoes a `create` that may have reached the server. */
   operation: 'create' | 'update' | 'delete' | 'cancel';
@@ -40,6 +42,18 @@ export function useUnsentReactionCount(): number {
   return useReactionQueueStore(
     ({ queue }) => queue.filter(({ operation }) => operation !== 'cancel').length,
   );
+}
+
+/** Undefined once the reaction is synced. */
+export function useQueuedReaction(reactionId: string | null): QueuedReaction | undefined {
+  return useReactionQueueStore(({ queue }) =>
+    queue.find(({ reaction }) => reaction.id === reactionId),
+  );
+}
+
+export function getSyncState(item: QueuedReaction | undefined): SyncState {
+  if (!item) return 'synced';
+  return isPending(item) ? 'local' : 'refused';
 }
 
 export function isPending({ refusal }: QueuedReaction): boolean {

@@ -1,25 +1,44 @@
+import type { Song } from '@anouta/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useSongDetail } from '../../services/api/song-queries';
 import { CardSection } from './card-section';
 import { HeroSection } from './hero-section';
+import { JotBar } from './jot-bar';
 import { JotSection } from './jot-section';
 import { LyricsAndCredits } from './lyrics-and-credits';
+import { OptionsSection } from './options-section';
 import { PlayerSection } from './player-section';
 import { TakesSection } from './takes-section';
+import { useJot } from './use-jot';
 
 export function SongDetailScreen({ route }: RouteProps<'SongDetail'>): ReactNode {
   const { song } = route.params;
-  const navigation = useAppNavigation();
+  const { data: detail } = useSongDetail(song.id);
   // The mini player can replace the song of an open screen. The key resets each section's state.
+  return <SongPage key={song.id} song={detail ?? song} isHidden={detail?.isHidden ?? false} />;
+}
+
+function SongPage({ song, isHidden }: { song: Song; isHidden: boolean }): ReactNode {
+  const { t } = useTranslation('songDetail');
+  const navigation = useAppNavigation();
+  const jot = useJot(song);
   return (
-    <Screen key={song.id} onBack={navigation.goBack}>
+    <Screen
+      onBack={navigation.goBack}
+      footer={jot.latestReaction && <JotBar song={song} reaction={jot.latestReaction} jot={jot} />}
+    >
       <HeroSection song={song} />
+      {isHidden && <Notice icon="eye-off" message={t('hide.mark')} />}
       <PlayerSection song={song} />
+      <JotSection song={song} jot={jot} />
       <CardSection song={song} />
-      <JotSection song={song} />
       <TakesSection song={song} />
       <LyricsAndCredits songId={song.id} />
+      <OptionsSection song={song} />
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ export interface PushMessage {
 }
 
 export interface PushService {
-  /** Requests permission and registers the device. */
-  register(): Promise<void>;
+  /** Registers the device. It asks for permission only if `canPrompt`, and may be called again. */
+  register(options: { canPrompt: boolean }): Promise<void>;
   /** Called with each new post by another member, already translated. */
   onMessage(message: PushMessage): Promise<void>;
 }

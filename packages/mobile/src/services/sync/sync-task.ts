@@ -1,16 +1,24 @@
-import { getFailureReason, isTransientFailure } from '../errors/app-error';
+import { getFailureReason, isTransientFailure, type FailureReason } from '../errors/app-error';
 import { logError } from '../errors/log-error';
 import { createRetryTimer } from './retry-timer';
 
 export interface SyncTask {
   /** Starts a run now, or as soon as the current one ends. */
   requestRun(): void;
+  /** Aborts the current run, which may be waiting on a dead connection, and starts another. */
+  restartRun(): void;
   /** Aborts the current run, and cancels any that is requested or scheduled. */
   cancelRuns(): void;
 }
 
-/** Runs of `synchronize` never overlap. A transient failure is retried with backoff. */
-export function createSyncTask(synchronize: (signal: AbortSignal) => Promise<void>): SyncTask {
+/**
+ * Runs of `synchronize` never overlap, and a transient failure is retried with backoff.
+ * `onSettled` receives the outcome of each run that was not aborted: null, or why it failed.
+ */
+export function createSyncTask(
+  synchronize: (signal: AbortSignal) => Promise<void>,
+  onSettled?: (failure: FailureReason | null) => void,
+): SyncTask {
   const retryTimer = createRetryTimer(requestRun);
   let currentRun: AbortController | null = null;
   let isRunRequested = false;
@@ -33,10 +41,13 @@ export function createSyncTask(synchronize: (signal: AbortSignal) => Promise<voi
     try {
       await synchronize(signal);
       retryTimer.resetTimer();
+      onSettled?.(null);
     } catch (error) {
       logError(error);
-      if (!signal.aborted && isTransientFailure(getFailureReason(error)))
-        retryTimer.scheduleRetry();
+      if (signal.aborted) return;
+      const failure = getFailureReason(error);
+      if (isTransientFailure(failure)) retryTimer.scheduleRetry();
+      onSettled?.(failure);
     }
   }
 
@@ -46,5 +57,10 @@ export function createSyncTask(synchronize: (signal: AbortSignal) => Promise<voi
     retryTimer.resetTimer();
   }
 
-  return { requestRun, cancelRuns };
+  function restartRun(): void {
+    cancelRuns();
+    requestRun();
+  }
+
+  return { requestRun, restartRun, cancelRuns };
 }

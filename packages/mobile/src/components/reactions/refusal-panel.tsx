@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
+import { useFamily } from '../../stores/account-store';
+import { retryRefusedReaction } from '../../stores/reaction-actions';
+import { removeQueuedReaction, type QueuedReaction } from '../../stores/reaction-queue-store';
+import { Button } from '../button';
+import { ErrorText } from '../error-text';
+import { IconLabel } from '../icon-label';
+import { SYNC_STATE_ICONS } from './reaction-icons';
+
+/** Says why the server refused `item`, and offers to send it again or to discard it. */
+export function RefusalPanel({ item }: { item: QueuedReaction }): ReactNode {
+  const { t } = useTranslation(['jot', 'common', 'errors']);
+  const navigation = useAppNavigation();
+  const isPlanMissing = useFamily().entitlement.plan === 'free' && item.refusal === 'plan_required';
+  const label = t(item.operation === 'update' ? 'note.refused' : 'syncState.refused');
+  return (
+    <View className="gap-3">
+      <View>
+        <IconLabel icon={SYNC_STATE_ICONS.refused} label={label} variant="label" color="error" />
+        <ErrorText message={item.refusal && t(`errors:${item.refusal}`)} />
+      </View>
+      {isPlanMissing && (
+        <Button
+          label={t('seePremium')}
+          onPress={() => navigation.navigate('Paywall', { reason: 'plan_required' })}
+        />
+      )}
+      <Button
+        label={t('common:tryAgain')}
+        variant="secondary"
+        onPress={() => retryRefusedReaction(item)}
+      />
+      <Button
+        label={t('discard')}
+        variant="destructive"
+        onPress={() => removeQueuedReaction(item.reaction.id)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Song } from '@anouta/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { ConfirmDialog } from '../../components/confirm-dialog';
+import { ErrorText } from '../../components/error-text';
+import { Section } from '../../components/section';
+import { Text } from '../../components/text';
+import { useErrorMessage } from '../../hooks/use-error-message';
+import { useSongText } from '../../hooks/use-song-text';
+import { setSongHidden, useSongDetail } from '../../services/api/song-queries';
+import { useUser } from '../../stores/account-store';
+import { removeFromAlbum } from '../../stores/album-actions';
+import { useAlbumItem } from '../../stores/queue-overlay';
+import { showToast } from '../../stores/toast-store';
+
+export function OptionsSection({ song }: { song: Song }): ReactNode {
+  const { t } = useTranslation('songDetail');
+  const isOwner = useUser().role === 'owner';
+  const isInAlbum = useAlbumItem(song.id) !== undefined;
+  return (
+    <Section title={t('options')}>
+      <SuggestionToggle songId={song.id} />
+      {isOwner && isInAlbum && <RemoveButton song={song} />}
+    </Section>
+  );
+}
+
+function SuggestionToggle({ songId }: { songId: string }): ReactNode {
+  const { t } = useTranslation('songDetail');
+  const isHidden = useSongDetail(songId).data?.isHidden ?? false;
+  const change = useMutation({
+    mutationFn: (shouldHide: boolean) => setSongHidden(songId, shouldHide),
+    onSuccess: (_result, shouldHide) => showToast(t(shouldHide ? 'hide.done' : 'hide.restored')),
+  });
+  const errorMessage = useErrorMessage(change.error);
+  return (
+    <>
+      <Text variant="caption">{t(isHidden ? 'hide.active' : 'hide.hint')}</Text>
+      <Button
+        label={t(isHidden ? 'hide.restore' : 'hide.action')}
+        variant="secondary"
+        isBusy={change.isPending}
+        onPress={() => change.mutate(!isHidden)}
+      />
+      <ErrorText message={errorMessage} />
+    </>
+  );
+}
+
+function RemoveButton({ song }: { song: Song }): ReactNode {
+  const { t } = useTranslation(['album', 'common']);
+  const { title } = useSongText(song);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const removal = useMutation({
+    mutationFn: removeFromAlbum,
+    onSuccess: () => showToast(t('remove.done')),
+  });
+
+  function closeDialog(): void {
+    setIsConfirming(false);
+    removal.reset();
+  }
+
+  return (
+    <>
+      <Button
+        label={t('remove.action')}
+        variant="destructive"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        title={t('remove.title')}
+        message={t('remove.message', { title })}
+        confirmLabel={t('common:delete')}
+        isBusy={removal.isPending}
+        error={removal.error}
+        onConfirm={() => removal.mutate(song.id)}
+        onClose={closeDialog}
+      />
+    </>
+  );
+}
