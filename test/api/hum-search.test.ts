@@ -1,7 +1,12 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { LIMITS } from '@anouta/core';
 import { MAX_CLIPS_PER_WORKER } from '@anouta/server/search/clip-admission';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createClipForm } from '../support/api-client';
 import { startSuiteServer } from '../support/suite-server';
 import { createSilentClip, createTuneClip } from '../support/test-clips';
@@ -48,6 +53,24 @@ test('songs that share a tune each carry its full confidence', async () => {
   expect([first.songId, second.songId].sort()).toEqual(['aura-lea', 'love-me-tender']);
   expect(second.confidence).toBe(first.confidence);
   expect(first.confidence).toBeGreaterThan(50);
+});
+
+test('the route and identify give the same candidates for a clip', async () => {
+  const roughClip = createTuneClip('fur-elise', { imperfection: 1.5 });
+  const directory = await mkdtemp(join(tmpdir(), 'anouta-clip-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const path = join(directory, 'clip.wav');
+  await writeFile(path, roughClip);
+  const { stdout } = await promisify(execFile)('npm', [
+    'run',
+    '-s',
+    'identify',
+    '--',
+    '--json',
+    path,
+  ]);
+  const { body } = await premiumOwner.uploadClip('/search/hum', roughClip);
+  expect(body).toMatchObject({ status: 'matched', candidates: JSON.parse(stdout).candidates });
 });
 
 test('a hidden song is still found, and is marked', async () => {

@@ -18,7 +18,7 @@ import { getSongDetail } from './song-rules';
 export function registerCatalogRoutes(
   app: HttpApp,
   context: ServerContext,
-  _subsystems?: Subsystems,
+  { recognizer }: Subsystems,
 ): void {
   const { database } = context;
 
@@ -38,8 +38,12 @@ export function registerCatalogRoutes(
       querystring: pageQuerySchema.extend(languageQuerySchema.shape),
       response: { 200: songPageSchema },
     },
-    handler: async (request) =>
-      listHummableSongs(database, await requireMember(context, request), request.query),
+    handler: async (request) => {
+      const member = await requireMember(context, request);
+      // The app loads this list and the playlist on the screens from which a hum starts.
+      recognizer.prepareTakeIndex(member.familyId);
+      return listHummableSongs(database, member, request.query);
+    },
   });
 
   app.get('/songs/playlist', {
@@ -48,8 +52,11 @@ export function registerCatalogRoutes(
       querystring: languageQuerySchema,
       response: { 200: playlistSchema },
     },
-    handler: async (request) =>
-      getPlaylist(context, await requireMember(context, request), request.query.language),
+    handler: async (request) => {
+      const member = await requireMember(context, request);
+      recognizer.prepareTakeIndex(member.familyId);
+      return getPlaylist(context, member, request.query.language);
+    },
   });
 
   app.get('/songs/:id', {

@@ -17,6 +17,8 @@ export interface Recognizer {
   /** Ranks the catalog's tunes and the family's takes together. */
   recognizeHum(clip: Uint8Array, familyId: string): Promise<Recognition>;
   analyzeTake(clip: Uint8Array, familyId: string): Promise<ClipAnalysis>;
+  /** Indexes the family's takes in the background, so that its next hum does not wait for that. */
+  prepareTakeIndex(familyId: string): void;
   stop(): Promise<void>;
 }
 
@@ -37,6 +39,7 @@ export async function startRecognizer(
   const takeIndexes = createTakeIndexCache(database, (melodies) =>
     workers.runTask('buildMelodyIndex', melodies).catch(throwWorkerFailure),
   );
+  let preparation: Promise<unknown> | undefined;
 
   function throwWorkerFailure(error: unknown): never {
     logError(error);
@@ -72,6 +75,16 @@ export async function startRecognizer(
     recognizeHum: (clip, familyId) =>
       admitClip(familyId, async () => recognizeClip(clip, 'hum', await getFamilyIndexes(familyId))),
     analyzeTake: (clip, familyId) => admitClip(familyId, () => recognizeClip(clip, 'take', [])),
-    stop: workers.stop,
+    prepareTakeIndex(familyId) {
+      // One at a time, so that this work cannot fill the queue ahead of the searches.
+      preparation ??= takeIndexes
+        .getIndex(familyId, catalog.getSnapshot().revision)
+        .catch((err: unknown) => logger.warn({ err }, 'preparing a take index failed'))
+        .finally(() => (preparation = undefined));
+    },
+    async stop() {
+      await preparation;
+      await workers.stop();
+    },
   };
 }
