@@ -1,30 +1,53 @@
-import { LIMITS } from '@anouta/core';
+import { LIMITS, type Plan } from '@anouta/core';
 import type { BillingService, StoreEntitlement } from '@anouta/mobile';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-const STORAGE_KEY = 'anouta-dev.purchase';
-const DAY_MS = 24 * 60 * 60 * 1000;
-const PLAN_DAYS = { trial: LIMITS.trialDays, premium: 30 };
+interface Transaction {
+  transactionId: string;
+  plan: Plan;
+  expiresAt: string;
+}
 
-async function readPurchase(): Promise<StoreEntitlement | null> {
+const STORAGE_KEY = 'anouta-dev.transaction';
+const DAY_MS = 24 * 60 * 60 * 1000;
+const PLAN_DAYS = { free: 0, trial: LIMITS.trialDays, premium: 30 };
+
+async function readTransaction(): Promise<Transaction | null> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
-  if (json === null) return null;
-  const purchase = JSON.parse(json) as StoreEntitlement;
-  return Date.parse(purchase.expiresAt) > Date.now() ? purchase : { ...purchase, plan: 'free' };
+  return json === null ? null : (JSON.parse(json) as Transaction);
+}
+
+async function writeTransaction(
+  plan: Plan,
+  transactionId: string = randomUUID(),
+): Promise<Transaction> {
+  const expiresAt = new Date(Date.now() + PLAN_DAYS[plan] * DAY_MS).toISOString();
+  const transaction = { transactionId, plan, expiresAt };
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(transaction));
+  return transaction;
+}
+
+function createEntitlement(transaction: Transaction): StoreEntitlement {
+  const { plan, expiresAt } = transaction;
+  const hasExpired = Date.parse(expiresAt) <= Date.now();
+  return { plan: hasExpired ? 'free' : plan, expiresAt, receipt: JSON.stringify(transaction) };
+}
+
+async function readEntitlement(): Promise<StoreEntitlement | null> {
+  const transaction = await readTransaction();
+  return transaction && createEntitlement(transaction);
+}
+
+/** Changes the subscription as a store does outside the app: `premium` renews it, `free` ends it. */
+export async function setStorePlan(plan: Plan): Promise<void> {
+  await writeTransaction(plan, (await readTransaction())?.transactionId);
 }
 
 /** A store in which every purchase succeeds. Only the dev server accepts its receipts. */
 export const localBilling: BillingService = {
   getMonthlyPrice: async () => '¥480',
-  getEntitlement: readPurchase,
-  restore: readPurchase,
-
-  async purchase(plan) {
-    const expiresAt = new Date(Date.now() + PLAN_DAYS[plan] * DAY_MS).toISOString();
-    const receipt = JSON.stringify({ transactionId: randomUUID(), plan, expiresAt });
-    const purchase = { plan, expiresAt, receipt };
-    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(purchase));
-    return purchase;
-  },
+  getEntitlement: readEntitlement,
+  restore: readEntitlement,
+  purchase: async (plan) => createEntitlement(await writeTransaction(plan)),
 };

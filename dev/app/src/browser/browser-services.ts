@@ -1,5 +1,6 @@
 import type { SessionTokens } from '@anouta/core';
-import type { ClipFileService, PushService, SharingService, TokenStore } from '@anouta/mobile';
+import type { ClipFileService, PushService, TokenStore } from '@anouta/mobile';
+import { sharing } from './sharing';
 import { TOKEN_STORAGE_KEY } from './token-storage-key';
 
 const tokenStore: TokenStore = {
@@ -14,20 +15,6 @@ const tokenStore: TokenStore = {
 const clipFiles: ClipFileService = {
   createFormPart: async (uri) => (await fetch(uri)).blob(),
   deleteClip: async (uri) => URL.revokeObjectURL(uri),
-};
-
-const sharing: SharingService = {
-  async shareText(message) {
-    window.prompt('A phone opens its share sheet with this text:', message);
-  },
-
-  async shareFile({ name, mimeType, bytes }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
-    link.download = name;
-    link.click();
-    URL.revokeObjectURL(link.href);
-  },
 };
 
 /** expo-notifications cannot show a local notification in a browser. */

@@ -1,4 +1,6 @@
+import { planSchema } from '@anouta/core';
 import type { AppServices } from '@anouta/mobile';
+import { setStorePlan } from '../local-billing';
 import { emulateBackButton } from './back-button';
 import { browserServices } from './browser-services';
 import { emulateFontScale } from './font-scale';
@@ -10,6 +12,7 @@ import { disableVoiceProcessing, replaceMicrophone } from './microphone';
  * Query parameters:
  * - `hum=TUNE_ID` records a synthesised hum of that tune in place of the microphone.
  * - `fontScale=2` emulates the system's text size.
+ * - `plan=free`, `trial` or `premium` sets the subscription that the local store reports.
  * - `api=URL` overrides `defaultApiUrl`.
  */
 export function prepareBrowser(defaultApiUrl: string): Omit<AppServices, 'appleSignIn'> {
@@ -17,10 +20,12 @@ export function prepareBrowser(defaultApiUrl: string): Omit<AppServices, 'appleS
   const apiUrl = parameters.get('api') ?? defaultApiUrl;
   const tuneId = parameters.get('hum');
   const fontScale = parameters.get('fontScale');
+  const plan = parameters.get('plan');
 
   if (tuneId) replaceMicrophone(`${apiUrl}/dev/hum/${encodeURIComponent(tuneId)}`);
   else disableVoiceProcessing();
   if (fontScale) emulateFontScale(Number(fontScale));
+  if (plan) setStorePlan(planSchema.parse(plan)).catch(console.error);
   emulateBackButton();
   document.documentElement.style.colorScheme = 'dark';
   Object.assign(document.body.style, { maxWidth: '480px', margin: '0 auto' });

@@ -22,6 +22,19 @@ export type TabStackParams = {
   SongHistory: { song: Song };
 };
 
+export type SettingsStackParams = {
+  Settings: undefined;
+  Profile: undefined;
+  DisplayName: undefined;
+  Members: undefined;
+  LeaveFamily: undefined;
+  HiddenSongs: undefined;
+  Licenses: undefined;
+  DeleteAccount: undefined;
+};
+
+export type PaywallReason = 'quota_exhausted' | 'plan_required';
+
 export type TabParams = {
   HomeTab: NavigatorScreenParams<TabStackParams> | undefined;
   AlbumTab: NavigatorScreenParams<TabStackParams> | undefined;
@@ -38,10 +51,10 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   HumRecording: undefined;
   Teach: { song: Song };
-  Paywall: { reason: 'quota_exhausted' | 'plan_required' } | undefined;
+  Paywall: { reason: PaywallReason } | undefined;
 };
 
-type AppParams = RootStackParams & TabParams & TabStackParams;
+type AppParams = RootStackParams & TabParams & TabStackParams & SettingsStackParams;
 
 export type AppNavigation = NativeStackNavigationProp<AppParams>;
 

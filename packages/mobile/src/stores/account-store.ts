@@ -8,12 +8,18 @@ import {
 import { getTimeZone } from '../services/locale/time-zone';
 import { createPersistedStore, familyDataCleared } from './persisted-store';
 
-/** The last account that the server sent. It identifies the owner of all cached family data. */
-export const useAccountStore = createPersistedStore<{ account: Account | null }>({
+interface AccountState {
+  /** The last account that the server sent. It identifies the owner of all cached family data. */
+  account: Account | null;
+  /** True from a removal that this device did not request until the user has a family again. */
+  wasRemoved: boolean;
+}
+
+export const useAccountStore = createPersistedStore<AccountState>({
   name: 'account',
   version: 1,
   scope: 'family',
-  initialState: { account: null },
+  initialState: { account: null, wasRemoved: false },
 });
 
 export function getAccount(): Account | null {
@@ -23,10 +29,13 @@ export function getAccount(): Account | null {
 /** Stores `account`, first clearing any data that belongs to another user or family. */
 export function setAccount(account: Account): void {
   const previous = getAccount();
-  const hasSameOwner =
-    previous?.user.id === account.user.id && previous.family?.id === account.family?.id;
-  if (!hasSameOwner) familyDataCleared.emit();
-  useAccountStore.setState({ account });
+  const isSameUser = previous?.user.id === account.user.id;
+  if (isSameUser && previous.family?.id === account.family?.id) {
+    useAccountStore.setState({ account });
+    return;
+  }
+  familyDataCleared.emit();
+  useAccountStore.setState({ account, wasRemoved: isSameUser && account.family === null });
 }
 
 /** Merges a server response into the current family. Does nothing without one. */
@@ -47,6 +56,15 @@ export function useFamily(): Family {
   const family = useAccountStore(({ account }) => account?.family);
   if (!family) throw new Error('useFamily requires an account with a family.');
   return family;
+}
+
+/** Whether the family of `account` has a trial or Premium. */
+export function hasPlan(account: Account | null): boolean {
+  return (account?.family?.entitlement.plan ?? 'free') !== 'free';
+}
+
+export function useHasPlan(): boolean {
+  return useAccountStore(({ account }) => hasPlan(account));
 }
 
 /** An entitlement cached in an earlier month is not exhausted: the server decides. */

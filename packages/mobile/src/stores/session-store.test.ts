@@ -1,4 +1,5 @@
 import { beforeEach, expect, test, vi } from 'vitest';
+import { createMemoryStorage } from '../../../../test/support/memory-storage';
 import { sendPublicRequest } from '../services/api/http-client';
 import { setAppServices } from '../services/app-services';
 import { AppError } from '../services/errors/app-error';
@@ -14,7 +15,7 @@ import {
 } from './session-store';
 
 vi.mock('@react-native-async-storage/async-storage', () => ({
-  default: { getItem: async () => null, setItem: async () => undefined },
+  default: createMemoryStorage(),
 }));
 vi.mock('../services/api/http-client', () => ({ sendPublicRequest: vi.fn() }));
 vi.mock('../services/errors/log-error');

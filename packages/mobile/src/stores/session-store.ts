@@ -1,6 +1,12 @@
-import type { Account, SessionTokens } from '@anouta/core';
+import type { Account, SessionTokens, User } from '@anouta/core';
 import { create } from 'zustand';
-import { fetchAccount, fetchAccountWithToken, revokeSession } from '../services/api/accounts-api';
+import {
+  deleteMember,
+  deleteUser,
+  fetchAccount,
+  fetchAccountWithToken,
+  revokeSession,
+} from '../services/api/accounts-api';
 import {
   deleteTokens,
   loadTokens,
@@ -9,7 +15,7 @@ import {
 } from '../services/auth/session-tokens';
 import { getFailureReason, type FailureReason } from '../services/errors/app-error';
 import { logError } from '../services/errors/log-error';
-import { getAccount, setAccount } from './account-store';
+import { getAccount, setAccount, useAccountStore } from './account-store';
 import { familyDataCleared } from './persisted-store';
 
 /**
@@ -102,6 +108,15 @@ export function finishSetup(): void {
   if (getStatus() === 'setup' && getAccount()?.family) setSession({ status: 'active' });
 }
 
+/** Leads to Setup. The server deletes the family if `user` was its last member. */
+export async function leaveFamily(user: User): Promise<void> {
+  await deleteMember(user.id);
+  // An account request that is still in flight could bring the family back.
+  appliedRequestId = ++latestRequestId;
+  applyAccount({ user: { ...user, familyId: null, role: null }, family: null });
+  useAccountStore.setState({ wasRemoved: false });
+}
+
 /** Removes the session and all family data from the device, without telling the server. */
 export async function clearSession(): Promise<void> {
   await deleteTokens();
@@ -112,5 +127,16 @@ export async function clearSession(): Promise<void> {
 /** Works offline too: the server's copy of the session then expires by itself. */
 export async function signOut(): Promise<void> {
   await revokeSession().catch(logError);
+  await clearSession();
+}
+
+export async function deleteAccount(): Promise<void> {
+  try {
+    await deleteUser();
+  } catch (error) {
+    // The deletion ends the session, and another request can find that out first.
+    if (getStatus() === 'signed_out') familyDataCleared.emit();
+    throw error;
+  }
   await clearSession();
 }

@@ -1,4 +1,4 @@
-import { getEraYears, getJapaneseEraYear } from '@anouta/core';
+import { getEraYears } from '@anouta/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { ListScreen } from '../../components/list-screen';
 import { QueryState } from '../../components/query-state';
 import { RuledHeading } from '../../components/ruled-heading';
 import { SongRow } from '../../components/song-row';
+import { useEraYear } from '../../hooks/use-era-year';
 import { useAppNavigation, useOpenSong } from '../../navigation/routes';
 import { useFamily } from '../../stores/account-store';
 import { EraFilters } from './era-filters';
@@ -47,8 +48,7 @@ export function EraHitsScreen(): ReactNode {
 
 function YearHeading({ year, age }: { year: number; age: number }): ReactNode {
   const { t } = useTranslation('eraHits');
-  const japaneseYear = getJapaneseEraYear(year);
-  const eraYear = japaneseYear && t(`eraYear.${japaneseYear.era}`, { ...japaneseYear });
+  const eraYear = useEraYear(year);
   return (
     <View className="pb-1 pt-5">
       <RuledHeading title={t('yearHeading', { year, eraYear, age })} />

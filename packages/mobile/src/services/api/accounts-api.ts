@@ -2,6 +2,7 @@ import type {
   Account,
   AppleSignInRequest,
   CreateFamilyRequest,
+  Entitlement,
   Family,
   JoinFamilyRequest,
   Language,
@@ -38,6 +39,14 @@ export function fetchAccountWithToken(accessToken: string): Promise<Account> {
   return sendPublicRequest({ url: '/me', headers: { Authorization: `Bearer ${accessToken}` } });
 }
 
+export function patchDisplayName(displayName: string): Promise<Account> {
+  return sendRequest({ method: 'PATCH', url: '/me', data: { displayName } });
+}
+
+export function deleteUser(): Promise<void> {
+  return sendRequest({ method: 'DELETE', url: '/me' });
+}
+
 export function createFamily(data: CreateFamilyRequest): Promise<Family> {
   return sendRequest({ method: 'POST', url: '/families', data });
 }
@@ -48,4 +57,16 @@ export function joinFamily(data: JoinFamilyRequest): Promise<Family> {
 
 export function updatePerson(data: UpdatePersonRequest): Promise<Family> {
   return sendRequest({ method: 'PATCH', url: '/families/current/person', data });
+}
+
+export function postInviteCode(): Promise<Family> {
+  return sendRequest({ method: 'POST', url: '/families/current/invite-code' });
+}
+
+export function deleteMember(userId: string): Promise<void> {
+  return sendRequest({ method: 'DELETE', url: `/families/current/members/${userId}` });
+}
+
+export function postReceipt(receipt: string): Promise<Entitlement> {
+  return sendRequest({ method: 'POST', url: '/plans/receipts', data: { receipt } });
 }

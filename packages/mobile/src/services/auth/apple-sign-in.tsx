@@ -26,7 +26,7 @@ function AppleButton({ onPress }: AppleButtonProps): ReactNode {
       buttonType={AppleAuthentication.AppleAuthenticationButtonType.CONTINUE}
       buttonStyle={AppleAuthentication.AppleAuthenticationButtonStyle.WHITE}
       cornerRadius={SIZES.target / 2}
-      style={{ height: SIZES.target }}
+      style={{ width: '100%', height: SIZES.target }}
       onPress={onPress}
     />
   );

@@ -1,16 +1,27 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-export interface SharedFile {
-  name: string;
-  mimeType: string;
-  bytes: Uint8Array<ArrayBuffer>;
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  signal: AbortSignal;
+  onProgress: (byteCount: number) => void;
 }
 
 export interface SharingService {
   shareText(message: string): Promise<void>;
-  shareFile(file: SharedFile): Promise<void>;
+  /** Streams the response to a file, with no limit on the total time, and returns its URI. */
+  downloadFile(request: DownloadRequest): Promise<string>;
+  /** The file must outlive the call: on Android the receiving app reads it afterwards. */
+  shareFile(uri: string, mimeType: string): Promise<void>;
+  /** Deletes every downloaded file, partial ones included. */
+  deleteDownloads(): Promise<void>;
+}
+
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, 'downloads');
 }
 
 export const deviceSharing: SharingService = {
@@ -18,11 +29,22 @@ export const deviceSharing: SharingService = {
     await Share.share({ message });
   },
 
-  async shareFile({ name, mimeType, bytes }) {
-    // The file stays in the cache: on Android the receiving app reads it after shareAsync resolves.
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    file.write(bytes);
-    await shareAsync(file.uri, { mimeType });
+  async downloadFile({ url, headers, fileName, signal, onProgress }) {
+    const directory = getDownloadDirectory();
+    directory.create({ idempotent: true });
+    const file = await File.downloadFileAsync(url, new File(directory, fileName), {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+    return file.uri;
+  },
+
+  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+
+  async deleteDownloads() {
+    const directory = getDownloadDirectory();
+    if (directory.exists) directory.delete();
   },
 };
