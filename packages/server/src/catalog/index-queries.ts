@@ -47,7 +47,7 @@ export async function listUsedMelodies(database: Database): Promise<Melody[]> {
     .where('id', 'in', (eb) =>
       eb.selectFrom('songs').select('melodyId').$narrowType<{ melodyId: string }>(),
     )
-    .orderBy('id')
+    .orderBy('id', (order) => order.collate('C'))
     .execute();
   return rows.map(({ id, score }) => ({ id, notes: score.notes }));
 }

@@ -7,7 +7,7 @@ import { convertToSong, isNotHidden, SONG_COLUMNS, type SongRow } from './song-q
 import type { SongTag } from './tables';
 
 /** A year lists its best-known songs, and its best-known songs that play if they are not among them. */
-export const ERA_LIMITS = { songsPerYear: 30, playableSongsPerYear: 15 };
+export const ERA_LIMITS = { songsPerYear: 40, playableSongsPerYear: 15 };
 
 /** The songs of a childhood in each language, most familiar first. */
 export const LEADING_TAGS: Record<Language, SongTag[]> = {

@@ -43,12 +43,15 @@ export interface BuiltInTune {
 export interface BuiltInCatalog {
   /** Best known first. */
   songs: BuiltInSong[];
+  /** By id, as the server indexes them. The order affects the ranking of weak matches. */
   tunes: BuiltInTune[];
 }
 
 /** Throws a `CatalogError` that names the file and line of the first invalid row. */
 export function readBuiltInCatalog(directory = BUILT_IN_DIRECTORY): BuiltInCatalog {
-  const tunes = readCatalogFiles(directory, 'tunes').map(parseTune);
+  const tunes = readCatalogFiles(directory, 'tunes')
+    .map(parseTune)
+    .sort((first, second) => (first.id < second.id ? -1 : 1));
   const tuneIds = new Set(tunes.map(({ id }) => id));
   const songRows = readCatalogFiles(directory, 'songs').flatMap((file) =>
     parseRows(file, songRowSchema),
