@@ -138,3 +138,10 @@ test('the family is deleted when its last members leave at the same time', async
       .execute(),
   ).toEqual([]);
 });
+
+test('parallel joins of one user all succeed', async () => {
+  const { inviteCode: code } = await createOwner(server);
+  const user = await createUser(server);
+  const responses = await Promise.all([1, 2, 3].map(() => user.post('/families/join', { code })));
+  expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
+});

@@ -66,3 +66,15 @@ test("signing out disconnects the session's socket", async () => {
   await owner.post('/auth/sign-out');
   await expect.poll(() => socket.connected).toBe(false);
 });
+
+test('a session that was refreshed after a backup survives the restore', async () => {
+  const { userId, tokens } = await createUser(server);
+  const { body: secondTokens } = await refreshTokens(tokens);
+  const { body: thirdTokens } = await refreshTokens(secondTokens);
+  await server.database
+    .updateTable('sessions')
+    .set({ generation: 0 })
+    .where('userId', '=', userId)
+    .execute();
+  expect((await refreshTokens(thirdTokens)).status).toBe(200);
+});
