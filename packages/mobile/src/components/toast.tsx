@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/use-announcement';
+import { usePersonModeStore } from '../stores/person-mode-store';
 import { useToastStore } from '../stores/toast-store';
 import { Icon } from './icon';
 import { Text } from './text';
 
 /** Displays the message of `showToast` at the top, clear of the keyboard. Touches pass through. */
 export function Toast(): ReactNode {
-  const message = useToastStore((toast) => toast.message);
+  const isPersonMode = usePersonModeStore((personMode) => personMode.isActive);
+  const message = useToastStore((toast) => (isPersonMode ? null : toast.message));
   const { top } = useSafeAreaInsets();
   useAnnouncement(message);
   if (!message) return null;

@@ -57,6 +57,11 @@ export function stopPlayback(): void {
   usePlayerStore.setState(IDLE_STATE);
 }
 
+/** Stops playback only if the current track belongs to `songId`. */
+export function stopSongPlayback(songId: string): void {
+  if (usePlayerStore.getState().track?.song.id === songId) stopPlayback();
+}
+
 async function openStream(track: Track): Promise<void> {
   const expectedId = playbackId;
   const isConnected = await checkConnection();

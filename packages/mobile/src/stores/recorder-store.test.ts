@@ -8,7 +8,7 @@ vi.mock('../services/audio/microphone', () => ({ startCapture: vi.fn() }));
 vi.mock('../services/errors/log-error');
 vi.mock('./player-store', () => ({ stopPlayback: vi.fn() }));
 
-const LIMITS = { minSeconds: 3, maxSeconds: 10 };
+const OPTIONS = { minSeconds: 3, maxSeconds: 10, canPrompt: true };
 let events: string[];
 let isInterrupted: boolean;
 
@@ -54,12 +54,12 @@ test('recording ends by itself at maxSeconds', async () => {
 });
 
 test('starting a recording stops playback', () => {
-  recordClip(LIMITS);
+  recordClip(OPTIONS);
   expect(stopPlayback).toHaveBeenCalledOnce();
 });
 
 test('a clip shorter than minSeconds is refused and deleted', async () => {
-  recordClip(LIMITS);
+  recordClip(OPTIONS);
   await advanceSeconds(2);
   stopRecording();
   await advanceSeconds(0.1);
@@ -68,7 +68,7 @@ test('a clip shorter than minSeconds is refused and deleted', async () => {
 });
 
 test('an interrupted clip is refused and deleted', async () => {
-  recordClip(LIMITS);
+  recordClip(OPTIONS);
   await advanceSeconds(5);
   isInterrupted = true;
   await advanceSeconds(0.1);
@@ -80,23 +80,23 @@ test('an interrupted clip is refused and deleted', async () => {
 });
 
 test('discarding a finished clip deletes its file', async () => {
-  recordClip(LIMITS);
+  recordClip(OPTIONS);
   await advanceSeconds(11);
   discardRecording();
   expect(events).toEqual(['start', 'stop', 'delete']);
 });
 
 test('a second recording waits until the first has released the microphone', async () => {
-  recordClip(LIMITS);
+  recordClip(OPTIONS);
   await advanceSeconds(5);
-  recordClip(LIMITS);
+  recordClip(OPTIONS);
   await advanceSeconds(0.1);
   expect(events).toEqual(['start', 'stop', 'delete', 'start']);
 });
 
 test('a native error is reported as an unavailable microphone', async () => {
   vi.mocked(startCapture).mockRejectedValue(new Error('Failed to configure audio session'));
-  await recordClip(LIMITS);
+  await recordClip(OPTIONS);
   expect(useRecorderStore.getState()).toEqual({
     status: 'failed',
     reason: 'microphone_unavailable',

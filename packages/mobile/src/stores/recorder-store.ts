@@ -7,9 +7,11 @@ import { stopPlayback } from './player-store';
 
 const POLL_INTERVAL_MS = 80;
 
-export interface RecordingLimits {
+export interface RecordingOptions {
   minSeconds: number;
   maxSeconds: number;
+  /** Whether the system may ask for the microphone permission. */
+  canPrompt: boolean;
 }
 
 /**
@@ -26,7 +28,7 @@ export type RecorderState =
   | { status: 'recorded'; clipUri: string }
   | { status: 'failed'; reason: FailureReason };
 
-interface Attempt extends RecordingLimits {
+interface Attempt extends RecordingOptions {
   isStopRequested: boolean;
 }
 
@@ -36,13 +38,13 @@ let currentAttempt: Attempt | null = null;
 let latestRecording: Promise<string | null> = Promise.resolve(null);
 
 /**
- * Records until `limits.maxSeconds` or `stopRecording`, and resolves to the clip's URI. Resolves
+ * Records until `options.maxSeconds` or `stopRecording`, and resolves to the clip's URI. Resolves
  * to null if the recording fails or is discarded. Call `discardRecording` when done with the clip.
  */
-export function recordClip(limits: RecordingLimits): Promise<string | null> {
+export function recordClip(options: RecordingOptions): Promise<string | null> {
   discardRecording();
   stopPlayback();
-  const attempt = { ...limits, isStopRequested: false };
+  const attempt = { ...options, isStopRequested: false };
   currentAttempt = attempt;
   setRecorderState({ status: 'starting' });
   // The previous attempt must release the microphone first.
@@ -75,7 +77,7 @@ async function runAttempt(attempt: Attempt): Promise<string | null> {
   if (attempt !== currentAttempt) return null;
   let clipUri: string | undefined;
   try {
-    const capture = await startCapture();
+    const capture = await startCapture(attempt.canPrompt);
     let finalStatus: CaptureStatus;
     try {
       finalStatus = await pollCapture(capture, attempt);

@@ -2,18 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useRecorderStore } from '../../stores/recorder-store';
 
 const BAR_COUNT = 27;
 const MIN_BAR_HEIGHT = 5;
 const MAX_BAR_HEIGHT = 48;
 
 /**
- * Draws the latest of `levels` (each from 0 to 1) as a scrolling waveform. With reduced motion
- * the bars stand still and light up from the left instead.
+ * Draws the recorder's latest levels as a scrolling waveform. With reduced motion the bars stand
+ * still and light up from the left instead.
  */
-export function LevelMeter({ levels }: { levels: number[] }): ReactNode {
+export function LevelMeter(): ReactNode {
   const { t } = useTranslation('recording');
   const isMotionReduced = useReducedMotion();
+  const recorder = useRecorderStore();
+  const levels = recorder.status === 'recording' ? recorder.levels : [];
   const currentLevel = levels.at(-1) ?? 0;
 
   function renderBar(index: number): ReactNode {

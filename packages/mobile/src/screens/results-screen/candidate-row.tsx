@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SongRow } from '../../components/song-row';
 import { Text } from '../../components/text';
-import { useOpenSong } from '../../navigation/routes';
+import { useOpenFoundSong } from '../../hooks/use-open-found-song';
 import { getCandidateSong } from '../../stores/hum-store';
 
 export function CandidateRow({ candidate }: { candidate: Candidate }): ReactNode {
   const { t } = useTranslation(['results', 'common']);
-  const openSong = useOpenSong();
+  const openSong = useOpenFoundSong();
   const audioUrl = candidate.previewUrl ?? candidate.recordingUrl;
   const isConfident = candidate.confidence >= CONFIDENT_MATCH_PERCENT;
   return (

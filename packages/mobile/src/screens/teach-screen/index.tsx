@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/screen';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
+import { useState, type ReactNode } from 'react';
+import type { RouteProps } from '../../navigation/routes';
+import { TakeRecorder } from './take-recorder';
+import { TeachIntro } from './teach-intro';
 
-export function TeachScreen(_props: RouteProps<'Teach'>): ReactNode {
-  const { t } = useTranslation('teach');
-  const navigation = useAppNavigation();
-  return <Screen title={t('title')} onBack={navigation.goBack} />;
+export function TeachScreen({ route }: RouteProps<'Teach'>): ReactNode {
+  const { song } = route.params;
+  const [hasStarted, setHasStarted] = useState(false);
+  if (hasStarted) return <TakeRecorder song={song} />;
+  return <TeachIntro song={song} onStart={() => setHasStarted(true)} />;
 }

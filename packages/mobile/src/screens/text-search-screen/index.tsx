@@ -6,7 +6,8 @@ import { ListScreen } from '../../components/list-screen';
 import { QueryState } from '../../components/query-state';
 import { SongRow } from '../../components/song-row';
 import { Text } from '../../components/text';
-import { useAppNavigation, useOpenSong } from '../../navigation/routes';
+import { useOpenFoundSong } from '../../hooks/use-open-found-song';
+import { useAppNavigation } from '../../navigation/routes';
 import { AddSongPrompt } from './add-song-prompt';
 import { SearchField } from './search-field';
 import { useTextSearch } from './use-text-search';
@@ -14,7 +15,7 @@ import { useTextSearch } from './use-text-search';
 export function TextSearchScreen(): ReactNode {
   const { t } = useTranslation(['textSearch', 'common']);
   const navigation = useAppNavigation();
-  const openSong = useOpenSong();
+  const openSong = useOpenFoundSong();
   const { query, inputError, search, matches, setInput } = useTextSearch();
 
   return (
@@ -47,9 +48,7 @@ export function TextSearchScreen(): ReactNode {
           </QueryState>
         )
       }
-      ListFooterComponent={
-        query !== '' && search.isSuccess ? <AddSongPrompt query={query} /> : null
-      }
+      ListFooterComponent={query !== '' && search.data ? <AddSongPrompt query={query} /> : null}
     />
   );
 }

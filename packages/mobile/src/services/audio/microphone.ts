@@ -50,9 +50,10 @@ export function useMicrophoneSetup(): void {
   }, [recorder]);
 }
 
-/** Asks for permission if needed and starts recording. One capture may be open at a time. */
-export async function startCapture(): Promise<Capture> {
-  if (!(await requestPermission())) throw new AppError('microphone_denied');
+/** Starts recording, after asking for permission if `canPrompt`. One capture may be open at a time. */
+export async function startCapture(canPrompt: boolean): Promise<Capture> {
+  const isGranted = await (canPrompt ? requestMicrophonePermission() : hasMicrophonePermission());
+  if (!isGranted) throw new AppError('microphone_denied');
   if (!sharedRecorder) throw new Error('startCapture was called before useMicrophoneSetup.');
 
   try {
@@ -75,8 +76,13 @@ export async function startCapture(): Promise<Capture> {
   }
 }
 
-async function requestPermission(): Promise<boolean> {
-  if ((await getRecordingPermissionsAsync()).granted) return true;
+async function hasMicrophonePermission(): Promise<boolean> {
+  return (await getRecordingPermissionsAsync()).granted;
+}
+
+/** Shows the system prompt if needed, and returns whether the permission is granted. */
+export async function requestMicrophonePermission(): Promise<boolean> {
+  if (await hasMicrophonePermission()) return true;
   return (await requestRecordingPermissionsAsync()).granted;
 }
 

@@ -1,0 +1,32 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Advance widths in em, rounded up, that hold for both weights of BIZ UDPGothic. */
+const NARROW_CHARACTERS: [width: number, characters: string][] = [
+  [0.35, " ',.:;_i"],
+  [0.4, '!jl'],
+  [0.55, 'Ifrt-"()’“”「」（）・'],
+  [0.65, 'Jszcvxy1L、。'],
+  [0.7, 'Faegk'],
+  [0.75, 'ESTYZbdhnopqu'],
+  [0.8, '023456789?ABKPRV'],
+  [0.9, 'CDGHNOQUXw'],
+];
+const FULL_WIDTH = 1;
+/** Emoji come from a system font, in which they are wider than a kanji. */
+const EMOJI_WIDTH = 1.4;
+const SYMBOL_PATTERN = /[\u2300-\u2bff]/;
+
+/** Returns an upper bound, in em, of the width of `text` without its trailing whitespace. */
+export function estimateTextWidth(text: string): number {
+  return [...splitGraphemes(text.trimEnd())].reduce(
+    (sum, grapheme) => sum + getGraphemeWidth(grapheme),
+    0,
+  );
+}
+
+function getGraphemeWidth(grapheme: string): number {
+  if (grapheme.length > 1 || SYMBOL_PATTERN.test(grapheme)) return EMOJI_WIDTH;
+  return (
+    NARROW_CHARACTERS.find(([, characters]) => characters.includes(grapheme))?.[0] ?? FULL_WIDTH
+  );
+}
