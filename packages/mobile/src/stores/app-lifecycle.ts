@@ -12,6 +12,7 @@ import {
   subscribeToFamilyEvent,
 } from '../services/realtime/family-socket';
 import { startAlbumSync } from './album-sync';
+import { startCardSync } from './card-sync';
 import {
   checkConnection,
   startConnectivityMonitor,
@@ -19,8 +20,10 @@ import {
 } from './connectivity-store';
 import { renewFamilyConnection, startFamilyConnection } from './family-connection';
 import { familyDataCleared, waitForHydration } from './persisted-store';
+import { startPersonMessagesSync } from './person-messages-store';
 import { stopPlayback } from './player-store';
 import { refreshDeviceLanguage } from './preferences-store';
+import { startPurchaseSync } from './purchase-sync';
 import { startPushNotifications } from './push-notifications';
 import { reactionRefused, startReactionSync } from './reaction-sync';
 import { refreshAccount, restoreSession, useSessionStore } from './session-store';
@@ -56,6 +59,9 @@ export async function startApp(): Promise<void> {
   startReactionSync();
   startAlbumSync();
   startTalkSync();
+  startCardSync();
+  startPersonMessagesSync();
+  startPurchaseSync();
   startPushNotifications();
   startFamilyConnection();
 

@@ -10,6 +10,7 @@ import { randomUUID } from 'expo-crypto';
 import {
   findQueuedReaction,
   upsertQueuedReaction,
+  useReactionQueueStore,
   type QueuedReaction,
 } from './reaction-queue-store';
 import { flushReactionQueue } from './reaction-sync';
@@ -59,4 +60,9 @@ export function removeReaction(reaction: Reaction, song: Song): void {
 
 export function retryRefusedReaction({ operation, reaction, song }: QueuedReaction): void {
   enqueueOperation(operation, reaction, song);
+}
+
+export function retryPlanRefusals(): void {
+  const { queue } = useReactionQueueStore.getState();
+  queue.filter(({ refusal }) => refusal === 'plan_required').forEach(retryRefusedReaction);
 }

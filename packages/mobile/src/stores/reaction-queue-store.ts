@@ -51,6 +51,12 @@ export function useQueuedReaction(reactionId: string | null): QueuedReaction | u
   );
 }
 
+export function useHasLocalReaction(songId: string): boolean {
+  return useReactionQueueStore(({ queue }) =>
+    queue.some((item) => item.song.id === songId && item.operation === 'create' && isPending(item)),
+  );
+}
+
 export function getSyncState(item: QueuedReaction | undefined): SyncState {
   if (!item) return 'synced';
   return isPending(item) ? 'local' : 'refused';

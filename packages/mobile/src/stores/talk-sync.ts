@@ -2,6 +2,7 @@ import type { TalkPage, TalkPost } from '@anouta/core';
 import { deletePost, fetchTalkPage } from '../services/api/talk-api';
 import { refetchNeeded, subscribeToFamilyEvent } from '../services/realtime/family-socket';
 import { createSyncTask } from '../services/sync/sync-task';
+import { useAccountStore } from './account-store';
 import { familyDataCleared } from './persisted-store';
 import { CACHED_POST_COUNT, findPost, removePosts, upsertPosts, useTalkStore } from './talk-store';
 
@@ -18,6 +19,11 @@ export function startTalkSync(): void {
   subscribeToFamilyEvent('talk:posted', applyPostChange);
   subscribeToFamilyEvent('talk:updated', updateLoadedPost);
   subscribeToFamilyEvent('talk:deleted', ({ postIds }) => applyPostDeletion(postIds));
+  // Deleting an account erases its name and notes from reaction posts without an event for each.
+  useAccountStore.subscribe(({ account }, previous) => {
+    const previousCount = previous.account?.family?.members.length ?? 0;
+    if (account?.family && account.family.members.length < previousCount) refreshTalk();
+  });
 }
 
 export function refreshTalk(): void {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '../../navigation/routes';
-import { useFamily } from '../../stores/account-store';
-import { retryRefusedReaction } from '../../stores/reaction-actions';
+import { useOpenPaywall } from '../../hooks/use-open-paywall';
+import { useHasPlan } from '../../stores/account-store';
+import { retryPlanRefusals, retryRefusedReaction } from '../../stores/reaction-actions';
 import { removeQueuedReaction, type QueuedReaction } from '../../stores/reaction-queue-store';
 import { Button } from '../button';
 import { ErrorText } from '../error-text';
@@ -13,8 +13,8 @@ import { SYNC_STATE_ICONS } from './reaction-icons';
 /** Says why the server refused `item`, and offers to send it again or to discard it. */
 export function RefusalPanel({ item }: { item: QueuedReaction }): ReactNode {
   const { t } = useTranslation(['jot', 'common', 'errors']);
-  const navigation = useAppNavigation();
-  const isPlanMissing = useFamily().entitlement.plan === 'free' && item.refusal === 'plan_required';
+  const openPaywall = useOpenPaywall();
+  const isPlanMissing = !useHasPlan() && item.refusal === 'plan_required';
   const label = t(item.operation === 'update' ? 'note.refused' : 'syncState.refused');
   return (
     <View className="gap-3">
@@ -25,7 +25,7 @@ export function RefusalPanel({ item }: { item: QueuedReaction }): ReactNode {
       {isPlanMissing && (
         <Button
           label={t('seePremium')}
-          onPress={() => navigation.navigate('Paywall', { reason: 'plan_required' })}
+          onPress={() => openPaywall('plan_required', retryPlanRefusals)}
         />
       )}
       <Button

@@ -15,17 +15,14 @@ interface EmptyAlbumProps {
 }
 
 export function EmptyAlbum({ filter, onClearFilter }: EmptyAlbumProps): ReactNode {
-  const { t } = useTranslation(['album', 'common', 'jot']);
+  const { t } = useTranslation(['album', 'common']);
   const { isLoaded, failure } = useAlbumStore();
   const startHum = useStartHum();
 
   if (!isLoaded) return <FetchState failure={failure} onRetry={refreshAlbum} />;
   if (filter) {
     return (
-      <EmptyState
-        icon={REACTION_ICONS[filter]}
-        message={t('emptyFilter', { reaction: t(`jot:reactions.${filter}`) })}
-      >
+      <EmptyState icon={REACTION_ICONS[filter]} message={t('emptyFilter')}>
         <Button label={t('showAll')} variant="secondary" onPress={onClearFilter} />
       </EmptyState>
     );

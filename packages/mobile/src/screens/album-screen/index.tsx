@@ -1,23 +1,21 @@
 import type { ReactionType } from '@anouta/core';
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CacheNotice } from '../../components/cache-notice';
 import { ListScreen } from '../../components/list-screen';
-import { ReactionTally } from '../../components/reactions/reaction-tally';
 import { RefusalNotice } from '../../components/reactions/refusal-notice';
-import { SongRow } from '../../components/song-row';
-import { useAppNavigation, useOpenSong } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAlbumStore, type AlbumItem } from '../../stores/album-store';
 import { useAlbumItems } from '../../stores/queue-overlay';
 import { AlbumFilters } from './album-filters';
+import { AlbumRow } from './album-row';
 import { EmptyAlbum } from './empty-album';
 
 export function AlbumScreen(): ReactNode {
   const { t } = useTranslation('album');
   const navigation = useAppNavigation();
-  const openSong = useOpenSong();
   const listRef = useRef<FlashListRef<AlbumItem>>(null);
   useScrollToTop(listRef);
 
@@ -28,15 +26,6 @@ export function AlbumScreen(): ReactNode {
   const items = useMemo(
     () => allItems.filter(({ reactionCounts }) => filter === null || reactionCounts[filter] > 0),
     [allItems, filter],
-  );
-
-  const renderItem = useCallback<ListRenderItem<AlbumItem>>(
-    ({ item }) => (
-      <SongRow song={item.song} onPress={openSong}>
-        <ReactionTally counts={item.reactionCounts} />
-      </SongRow>
-    ),
-    [openSong],
   );
 
   return (
@@ -55,7 +44,7 @@ export function AlbumScreen(): ReactNode {
       }
       data={items}
       keyExtractor={({ song }) => song.id}
-      renderItem={renderItem}
+      renderItem={({ item }) => <AlbumRow item={item} />}
       ListEmptyComponent={<EmptyAlbum filter={filter} onClearFilter={() => setFilter(null)} />}
     />
   );

@@ -7,21 +7,25 @@ import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
 import { Icon } from '../../components/icon';
 import { IconLabel } from '../../components/icon-label';
+import { SYNC_STATE_ICONS } from '../../components/reactions/reaction-icons';
 import { ReactionTally } from '../../components/reactions/reaction-tally';
 import { Text } from '../../components/text';
 import { useErrorMessage } from '../../hooks/use-error-message';
+import { useOpenPaywall } from '../../hooks/use-open-paywall';
 import { useAppNavigation } from '../../navigation/routes';
 import { getFailureReason } from '../../services/errors/app-error';
 import { saveToAlbum } from '../../stores/album-actions';
 import { useAlbumItem } from '../../stores/queue-overlay';
+import { useHasLocalReaction } from '../../stores/reaction-queue-store';
 import { showToast } from '../../stores/toast-store';
 import { usePlanGuard } from './use-plan-guard';
 
 /** "Save to album", or the link to the reactions of a song that is saved. */
 export function AlbumStatus({ song }: { song: Song }): ReactNode {
-  const { t } = useTranslation(['album', 'songHistory']);
+  const { t } = useTranslation(['album', 'jot', 'songHistory']);
   const navigation = useAppNavigation();
   const item = useAlbumItem(song.id);
+  const hasLocalReaction = useHasLocalReaction(song.id);
   if (!item) return <SaveButton songId={song.id} />;
   return (
     <>
@@ -37,21 +41,25 @@ export function AlbumStatus({ song }: { song: Song }): ReactNode {
         </View>
         <Icon name="chevron-right" color="secondary" />
       </Pressable>
-      <IconLabel icon="disc" label={t('inAlbum')} />
+      {hasLocalReaction ? (
+        <IconLabel icon={SYNC_STATE_ICONS.local} label={t('jot:syncState.local')} />
+      ) : (
+        <IconLabel icon="disc" label={t('inAlbum')} />
+      )}
     </>
   );
 }
 
 function SaveButton({ songId }: { songId: string }): ReactNode {
   const { t } = useTranslation('album');
-  const navigation = useAppNavigation();
+  const openPaywall = useOpenPaywall();
   const runWithPlan = usePlanGuard();
   const saving = useMutation({
     mutationFn: saveToAlbum,
     onSuccess: () => showToast(t('saved')),
     onError(error) {
       const reason = getFailureReason(error);
-      if (reason === 'plan_required') navigation.navigate('Paywall', { reason });
+      if (reason === 'plan_required') openPaywall(reason, () => saving.mutate(songId));
     },
   });
   const isShownByPaywall = getFailureReason(saving.error) === 'plan_required';

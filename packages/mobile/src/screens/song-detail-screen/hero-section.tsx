@@ -5,7 +5,7 @@ import { Sleeve } from '../../components/sleeve';
 import { Text } from '../../components/text';
 import { useSongText } from '../../hooks/use-song-text';
 
-const SLEEVE_HEIGHT_RATIO = 0.24;
+const SLEEVE_HEIGHT_RATIO = 0.23;
 
 export function HeroSection({ song }: { song: Song }): ReactNode {
   const { height } = useWindowDimensions();

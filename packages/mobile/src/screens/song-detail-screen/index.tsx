@@ -9,6 +9,7 @@ import { CardSection } from './card-section';
 import { HeroSection } from './hero-section';
 import { JotBar } from './jot-bar';
 import { JotSection } from './jot-section';
+import { KeepHumPrompt } from './keep-hum-prompt';
 import { LyricsAndCredits } from './lyrics-and-credits';
 import { OptionsSection } from './options-section';
 import { PlayerSection } from './player-section';
@@ -34,6 +35,7 @@ function SongPage({ song, isHidden }: { song: Song; isHidden: boolean }): ReactN
       <HeroSection song={song} />
       {isHidden && <Notice icon="eye-off" message={t('hide.mark')} />}
       <PlayerSection song={song} />
+      <KeepHumPrompt songId={song.id} />
       <JotSection song={song} jot={jot} />
       <CardSection song={song} />
       <TakesSection song={song} />

@@ -9,7 +9,7 @@ import { Section } from '../../components/section';
 import { Text } from '../../components/text';
 import { useIsStackedLayout } from '../../hooks/use-text-size';
 import { useAppNavigation } from '../../navigation/routes';
-import { useFamily } from '../../stores/account-store';
+import { useHasPlan } from '../../stores/account-store';
 import { AlbumStatus } from './album-status';
 import type { Jot } from './use-jot';
 import { usePlanGuard } from './use-plan-guard';
@@ -18,7 +18,7 @@ export function JotSection({ song, jot }: { song: Song; jot: Jot }): ReactNode {
   const { t } = useTranslation('jot');
   const navigation = useAppNavigation();
   const runWithPlan = usePlanGuard();
-  const { plan } = useFamily().entitlement;
+  const hasPlan = useHasPlan();
   return (
     <Section title={t('title')}>
       <View className="flex-row flex-wrap gap-2">
@@ -36,7 +36,7 @@ export function JotSection({ song, jot }: { song: Song; jot: Jot }): ReactNode {
         onReview={() => navigation.navigate('SongHistory', { song })}
       />
       <AlbumStatus song={song} />
-      {plan === 'free' && <Text variant="caption">{t('premiumHint')}</Text>}
+      {!hasPlan && <Text variant="caption">{t('premiumHint')}</Text>}
     </Section>
   );
 }
@@ -50,7 +50,10 @@ interface ReactionButtonProps {
 function ReactionButton({ type, isLatest, onPress }: ReactionButtonProps): ReactNode {
   const { t } = useTranslation('jot');
   const label = t(`reactions.${type}`);
-  const layout = useIsStackedLayout() ? 'basis-full flex-row gap-2 px-3' : 'basis-2/5 flex-col';
+  // The fifth button has a row of the grid to itself.
+  const gridLayout =
+    type === 'no_response' ? 'basis-full flex-row justify-center gap-2' : 'basis-2/5 flex-col';
+  const layout = useIsStackedLayout() ? 'basis-full flex-row gap-2 px-3' : gridLayout;
   const surface = isLatest ? 'border-memory bg-memory' : 'border-control bg-input';
   return (
     <Pressable

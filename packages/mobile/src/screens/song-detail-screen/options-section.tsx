@@ -8,12 +8,12 @@ import { ErrorText } from '../../components/error-text';
 import { Section } from '../../components/section';
 import { Text } from '../../components/text';
 import { useErrorMessage } from '../../hooks/use-error-message';
-import { useSongText } from '../../hooks/use-song-text';
 import { setSongHidden, useSongDetail } from '../../services/api/song-queries';
 import { useUser } from '../../stores/account-store';
 import { removeFromAlbum } from '../../stores/album-actions';
 import { useAlbumItem } from '../../stores/queue-overlay';
 import { showToast } from '../../stores/toast-store';
+import { DeleteSongButton } from './delete-song-button';
 
 export function OptionsSection({ song }: { song: Song }): ReactNode {
   const { t } = useTranslation('songDetail');
@@ -22,7 +22,8 @@ export function OptionsSection({ song }: { song: Song }): ReactNode {
   return (
     <Section title={t('options')}>
       <SuggestionToggle songId={song.id} />
-      {isOwner && isInAlbum && <RemoveButton song={song} />}
+      {isOwner && isInAlbum && <RemoveButton songId={song.id} />}
+      <DeleteSongButton song={song} />
     </Section>
   );
 }
@@ -49,9 +50,8 @@ function SuggestionToggle({ songId }: { songId: string }): ReactNode {
   );
 }
 
-function RemoveButton({ song }: { song: Song }): ReactNode {
+function RemoveButton({ songId }: { songId: string }): ReactNode {
   const { t } = useTranslation(['album', 'common']);
-  const { title } = useSongText(song);
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = useMutation({
     mutationFn: removeFromAlbum,
@@ -74,11 +74,11 @@ function RemoveButton({ song }: { song: Song }): ReactNode {
         isVisible={isConfirming}
         isDestructive
         title={t('remove.title')}
-        message={t('remove.message', { title })}
+        message={t('remove.message')}
         confirmLabel={t('common:delete')}
         isBusy={removal.isPending}
         error={removal.error}
-        onConfirm={() => removal.mutate(song.id)}
+        onConfirm={() => removal.mutate(songId)}
         onClose={closeDialog}
       />
     </>

@@ -1,12 +1,9 @@
-import { useAppNavigation } from '../../navigation/routes';
-import { useFamily } from '../../stores/account-store';
+import { useOpenPaywall } from '../../hooks/use-open-paywall';
+import { useHasPlan } from '../../stores/account-store';
 
-/** Returns a function that runs `action` if the family has a plan, and opens the paywall if not. */
+/** Returns a function that runs `action` at once with a plan, and otherwise after a purchase. */
 export function usePlanGuard(): (action: () => void) => void {
-  const navigation = useAppNavigation();
-  const { plan } = useFamily().entitlement;
-  return (action) => {
-    if (plan === 'free') navigation.navigate('Paywall', { reason: 'plan_required' });
-    else action();
-  };
+  const hasPlan = useHasPlan();
+  const openPaywall = useOpenPaywall();
+  return (action) => (hasPlan ? action() : openPaywall('plan_required', action));
 }

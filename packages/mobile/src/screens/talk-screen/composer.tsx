@@ -1,8 +1,8 @@
 import { LIMITS } from '@anouta/core';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, View, type TextInput } from 'react-native';
 import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
@@ -15,6 +15,7 @@ import { editDraft, sendDraft, useMessageDraftStore } from '../../stores/message
 /** Its text uses the toolbar size, so that it fits above the keyboard on the smallest phones. */
 export function Composer({ onSent }: { onSent: () => void }): ReactNode {
   const { t } = useTranslation('talk');
+  const inputRef = useRef<TextInput>(null);
   const draft = useMessageDraftStore();
   const { counter, lengthError } = useTextLimit(draft.text, LIMITS.maxMessageLength);
   const sending = useMutation({
@@ -31,8 +32,9 @@ export function Composer({ onSent }: { onSent: () => void }): ReactNode {
   const hasText = draft.text.trim() !== '';
 
   function submitDraft(): void {
+    if (!hasText || lengthError) return inputRef.current?.focus();
     Keyboard.dismiss();
-    if (!lengthError && !sending.isPending) sending.mutate();
+    if (!sending.isPending) sending.mutate();
   }
 
   return (
@@ -52,6 +54,7 @@ export function Composer({ onSent }: { onSent: () => void }): ReactNode {
       )}
       <View className="flex-row items-center gap-2">
         <BareInput
+          ref={inputRef}
           aria-label={t('composer.label')}
           placeholder={t('composer.label')}
           value={draft.text}
@@ -60,16 +63,14 @@ export function Composer({ onSent }: { onSent: () => void }): ReactNode {
           numberOfLines={hasText ? 3 : 1}
           className={`max-h-31 flex-1 rounded-dialog border bg-input px-4 py-3 ${lengthError ? 'border-error' : 'border-control'}`}
         />
-        {hasText && (
-          <IconButton
-            icon="send"
-            label={t('composer.send')}
-            accessibilityLabel={t('composer.send')}
-            isFilled={!lengthError}
-            isLoading={sending.isPending}
-            onPress={submitDraft}
-          />
-        )}
+        <IconButton
+          icon="send"
+          label={t('composer.send')}
+          accessibilityLabel={t('composer.send')}
+          isFilled={hasText && !lengthError}
+          isLoading={sending.isPending}
+          onPress={submitDraft}
+        />
       </View>
     </View>
   );
