@@ -13,7 +13,7 @@ const fontSize = Object.fromEntries(
   Object.entries(theme.FONT_SIZES).flatMap(([variant, sizes]) =>
     ['large', 'xlarge'].map((scale) => [
       `${variant}-${scale}`,
-      [formatPixels(sizes[scale]), formatPixels(sizes[scale] * theme.LINE_HEIGHT_RATIO)],
+      [formatPixels(sizes[scale]), formatPixels(theme.getLineHeight(variant, sizes[scale]))],
     ]),
   ),
 );

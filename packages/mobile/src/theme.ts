@@ -24,6 +24,7 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const LINE_HEIGHT_RATIO = 1.5;
+const STORY_LINE_HEIGHT_RATIO = 1.8;
 
 /**
  * `large` and `xlarge` are the app's own text sizes. The system's font scale multiplies them up
@@ -34,6 +35,8 @@ export const FONT_SIZES = {
   title: { large: 30, xlarge: 36, max: 42 },
   heading: { large: 22, xlarge: 26, max: 40 },
   body: { large: 20, xlarge: 24, max: 40 },
+  /** Text to be read aloud. */
+  story: { large: 20, xlarge: 24, max: 40 },
   caption: { large: 18, xlarge: 21, max: 36 },
   label: { large: 20, xlarge: 24, max: 34 },
   /** Text in bars that do not scroll. */
@@ -44,6 +47,10 @@ export const FONT_SIZES = {
 } as const;
 
 export type TextVariant = keyof typeof FONT_SIZES;
+
+export function getLineHeight(variant: string, fontSize: number): number {
+  return fontSize * (variant === 'story' ? STORY_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO);
+}
 
 export const SIZES = { gutter: 16, target: 56, 'person-target': 96, dialog: 440 } as const;
 

@@ -1,5 +1,5 @@
 import { textScaleSchema } from '@anouta/core';
-import { FONT_SIZES, LINE_HEIGHT_RATIO } from '@anouta/mobile';
+import { FONT_SIZES, getLineHeight } from '@anouta/mobile';
 import { Dimensions } from 'react-native';
 
 /**
@@ -17,7 +17,7 @@ export function emulateFontScale(fontScale: number): void {
     for (const textScale of textScaleSchema.options) {
       const size = Math.min(sizes[textScale] * fontScale, sizes.max);
       styleSheet.insertRule(
-        `.text-${variant}-${textScale} { font-size: ${size}px; line-height: ${size * LINE_HEIGHT_RATIO}px }`,
+        `.text-${variant}-${textScale} { font-size: ${size}px; line-height: ${getLineHeight(variant, size)}px }`,
       );
     }
   }

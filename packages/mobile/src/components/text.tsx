@@ -14,6 +14,7 @@ const VARIANT_DEFAULTS: Record<TextVariant, { color: TextColor; isBold: boolean 
   title: { color: 'primary', isBold: true },
   heading: { color: 'primary', isBold: true },
   body: { color: 'content', isBold: false },
+  story: { color: 'content', isBold: false },
   caption: { color: 'secondary', isBold: false },
   label: { color: 'primary', isBold: true },
   toolbar: { color: 'primary', isBold: true },

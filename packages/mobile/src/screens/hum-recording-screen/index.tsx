@@ -26,7 +26,7 @@ export function HumRecordingScreen(): ReactNode {
   useAnnouncement(state.status === 'uploading' ? t('searching.title') : null);
 
   const isQuotaExhausted = state.status === 'failed' && state.reason === 'quota_exhausted';
-  const offerPlan = useEffectEvent(() => openPaywall('quota_exhausted', retrySearch));
+  const offerPlan = useEffectEvent(() => openPaywall('quota_exhausted', retryUpload));
   useEffect(() => {
     if (isQuotaExhausted) offerPlan();
   }, [isQuotaExhausted]);
