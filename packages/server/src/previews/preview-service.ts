@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import type { Media } from '../http/send-media';
@@ -13,6 +14,8 @@ import {
 import type * as renderTasks from './rendering/render-preview';
 
 export interface Previews {
+  /** Resolves when the worker has loaded its sound bank, or after `WARM_UP_TIMEOUT_MS`. */
+  waitUntilReady(): Promise<void>;
   /** Returns the stored rendering. Concurrent calls for a missing one share a single render. */
   getRendering(melodyId: string, renderingId: string): Promise<Media>;
   /** Renders a song's preview in the background if it needs rendering and the worker is idle. */
@@ -24,9 +27,9 @@ export interface Previews {
 const MAX_QUEUED_RENDERS = 16;
 const RETRY_AFTER_SECONDS = 5;
 const RENDER_TIMEOUT_MS = 60_000;
+const WARM_UP_TIMEOUT_MS = 5000;
 
 export async function startPreviews({ database, logger }: ServerContext): Promise<Previews> {
-  // The thread starts now, so that the first play does not wait for the sound bank to load.
   const pool = createWorkerPool<typeof renderTasks>({
     moduleUrl: new URL('./rendering/render-preview.ts', import.meta.url),
     minThreads: 1,
@@ -34,6 +37,9 @@ export async function startPreviews({ database, logger }: ServerContext): Promis
     timeoutMs: RENDER_TIMEOUT_MS,
     onError: (err) => logger.error({ err }, 'preview worker failed'),
   });
+  const warmUp = pool
+    .runTask('warmUpRenderer')
+    .catch((err) => logger.error({ err }, 'preview warm-up failed'));
   let queuedRenderCount = 0;
   const pendingRenderings = new Map<string, Promise<Media>>();
   let pendingPrerender: Promise<void> | undefined;
@@ -73,6 +79,8 @@ export async function startPreviews({ database, logger }: ServerContext): Promis
   }
 
   return {
+    waitUntilReady: () =>
+      Promise.race([warmUp, setTimeout(WARM_UP_TIMEOUT_MS, undefined, { ref: false })]),
     getRendering,
     prerenderPreview(songId) {
       if (pendingPrerender || queuedRenderCount > 0) return;
@@ -81,7 +89,7 @@ export async function startPreviews({ database, logger }: ServerContext): Promis
         .finally(() => (pendingPrerender = undefined));
     },
     async stop() {
-      await pendingPrerender;
+      await Promise.all([warmUp, pendingPrerender]);
       await pool.stop();
     },
   };

@@ -13,6 +13,9 @@ export function registerPreviewRoutes(
   { database }: ServerContext,
   { previews }: Subsystems,
 ): void {
+  // Otherwise the first play after a start would also wait for the worker to load.
+  app.addHook('onReady', async () => previews.waitUntilReady());
+
   app.get('/songs/:id/preview', {
     schema: { summary: "A song's 30-second preview", params: songParamsSchema, security: [] },
     handler: async (request, reply) =>
