@@ -37,10 +37,9 @@ test('npm start names each missing setting and exits', async () => {
 });
 
 test('no request grants a plan', async () => {
-  const records = await createFamilyRecords(
-    await createOwner(testServer, { isPremium: true }),
-    'ringo-no-uta',
-  );
+  const records = await createFamilyRecords(await createOwner(testServer, { isPremium: true }), {
+    catalogSongId: 'ringo-no-uta',
+  });
   const listPlans = () =>
     Promise.all(
       ['subscriptions', 'trials'].map((table) =>

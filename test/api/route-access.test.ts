@@ -30,7 +30,7 @@ const author = await addMember(server, owner);
 const authorRecords = await createFamilyRecords(author);
 // An outsider holds no token for the owner's recording, but may hold one for another take.
 const ownerRecords = {
-  ...(await createFamilyRecords(owner, 'ringo-no-uta')),
+  ...(await createFamilyRecords(owner, { catalogSongId: 'ringo-no-uta' })),
   recordingToken: authorRecords.recordingToken,
 };
 await owner.delete(`/families/current/members/${author.userId}`);

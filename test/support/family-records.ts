@@ -32,12 +32,15 @@ export async function waitForCard(member: ApiClient, songId: string): Promise<Me
 }
 
 /** Creates one record of each kind, on a catalog song or else on a new family song. Needs a plan. */
-export async function createFamilyRecords(author: ApiClient, catalogSongId?: string) {
+export async function createFamilyRecords(
+  author: ApiClient,
+  { catalogSongId, clip = TAKE_CLIP }: { catalogSongId?: string; clip?: Uint8Array } = {},
+) {
   const songId: string =
     catalogSongId ?? (await requireSuccess(author.post('/songs', { title: PRIVATE_TEXT }))).id;
   const card = await requireSuccess(author.post(`/songs/${songId}/card`, { language: 'ja' }));
   const take = await requireSuccess(
-    author.uploadClip(`/songs/${songId}/takes?keepRecording=true`, TAKE_CLIP),
+    author.uploadClip(`/songs/${songId}/takes?keepRecording=true`, clip),
   );
   const reaction = await requireSuccess(
     author.post(`/albums/${songId}/reactions`, {
