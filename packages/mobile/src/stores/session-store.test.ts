@@ -7,6 +7,8 @@ import { getAccount, setAccount } from './account-store';
 import { createPersistedStore } from './persisted-store';
 import {
   clearSession,
+  deleteAccount,
+  leaveFamily,
   openSession,
   refreshAccount,
   restoreSession,
@@ -97,5 +99,20 @@ test('a response that arrives after sign-out is not stored', async () => {
     return ACCOUNT;
   });
   await expect(refreshAccount()).rejects.toThrow('cancelled');
+  expect(getAccount()).toBeNull();
+});
+
+test('an account response from before leaving does not bring the family back', async () => {
+  request.mockResolvedValue(undefined).mockImplementationOnce(async () => {
+    await leaveFamily(ACCOUNT.user as never);
+    return ACCOUNT;
+  });
+  await refreshAccount();
+  expect(getAccount()?.family).toBeNull();
+});
+
+test('retrying an account deletion whose response was lost clears family data', async () => {
+  request.mockRejectedValue(new AppError('session_ended'));
+  await expect(deleteAccount()).rejects.toThrow('session_ended');
   expect(getAccount()).toBeNull();
 });
