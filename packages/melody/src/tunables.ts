@@ -28,6 +28,8 @@ export const PITCH_TRACKING = {
   maxCandidatesPerFrame: 5,
   /** Harmonic `n` counts `n ** -harmonicDecayExponent`. */
   harmonicDecayExponent: 0.5,
+  /** The quantile of a clip's frames that counts as its loud level. */
+  loudQuantile: 0.85,
   /** Salience, relative to the clip's loud frames, at which voiced and unvoiced are equally likely. */
   voicingSalience: 0.2,
   voicingChangeCost: 1.5,
@@ -39,6 +41,11 @@ export const PITCH_TRACKING = {
   /** Level, relative to the frames on both sides, below which a frame is a gap between notes. */
   dipLevelRatio: 0.62,
   dipRadiusFrames: 5,
+  /** Quantile, over the loud frames, of the power outside the voice's harmonics: the background. */
+  backgroundQuantile: 0.6,
+  /** A run of frames is the background's if its peak power is below both of these multiples. */
+  maxRunToBackground: 20,
+  maxRunToVoice: 0.15,
 };
 
 export const TREMOR = {
@@ -57,8 +64,9 @@ export const SEGMENTATION = {
   minSteadyFrames: 1,
   /** Squared error, in semitones² × frames, that a further segment must save: for alignment. */
   fineSplitError: 0.9,
-  /** The same for the shortlist, which wants no segment for a slide. */
-  coarseSplitError: 4,
+  /** The same for the shortlist's two outlines: one keeps small steps, and one drops slides. */
+  mediumSplitError: 1.3,
+  coarseSplitError: 6,
   /** The same for a take that is indexed as a melody. */
   takeSplitError: 2,
 };
@@ -76,20 +84,23 @@ export const INDEXING = {
   /** Preceding onset interval, as a multiple of the median, that makes a note a sure phrase start. */
   phraseIntervalRatio: 8,
   /** Successive notes closer than this are one step of an outline. */
-  samePitchSemitones: 0.7,
+  samePitchSemitones: 0.55,
   /** The length that an outline's longest steps approach. */
-  maxStepSeconds: 1.3,
+  maxStepSeconds: 1,
   /** Preceding step length, as a multiple of the mean, from which a step starts a phrase. */
   phraseStepRatio: 1.5,
   /** Steps from the start of an outline that count as its opening. */
-  openingStepCount: 4,
+  openingStepCount: 3,
   /** One k-d tree each. The smaller trees give likely starting points a shortlist of their own. */
   windowTypes: [
-    { stepCount: 5, start: 'any' },
-    { stepCount: 9, start: 'any' },
-    { stepCount: 6, start: 'phrase' },
-    { stepCount: 10, start: 'phrase' },
-    { stepCount: 7, start: 'opening' },
+    { stepCount: 4, start: 'any' },
+    { stepCount: 7, start: 'any' },
+    { stepCount: 11, start: 'any' },
+    { stepCount: 4, start: 'phrase' },
+    { stepCount: 7, start: 'phrase' },
+    { stepCount: 11, start: 'phrase' },
+    { stepCount: 4, start: 'opening' },
+    { stepCount: 8, start: 'opening' },
   ] as const,
   dimensionCount: 12,
   /** 0 keeps a window's pitch range in its shape vector, and 1 divides it out. */
@@ -101,9 +112,9 @@ export const INDEXING = {
 export const SHORTLIST = {
   referenceNoteCount: 400_000,
   /** Vectors compared in each tree, over all of a query's windows. */
-  comparisonsPerTree: 40_000,
-  neighboursPerTree: 1_600,
-  placementCount: 700,
+  comparisonsPerTree: 30_000,
+  neighboursPerTree: 1_000,
+  placementCount: 1_500,
   /** Lower bound of the factor that scales the three counts above. */
   minEffort: 0.1,
   /** Steps in a query window, as a multiple of those in the indexed windows. */
@@ -130,6 +141,12 @@ export const ALIGNMENT = {
   startSlackRatio: 0.25,
   /** The placements with the most votes get the wide beam at once, which lets them jump. */
   wideBeamPlacementCount: 8,
+  /** The shortlist is aligned in rounds, until one tune is cheaper than all others by `lead`. */
+  rounds: [
+    { fraction: 0.07, lead: 8 },
+    { fraction: 0.25, lead: 5 },
+    { fraction: 1, lead: 0 },
+  ],
   finalistCount: 30,
   finalistsPerTune: 3,
   /** A jump to another phrase of the melody, and the pause that it needs. */
@@ -139,6 +156,13 @@ export const ALIGNMENT = {
   offTempoDoublings: 0.6,
   /** Not fitted: the measured scores state a singable tempo more reliably than imports do. */
   offTempoCost: 3,
+  /**
+   * Starting elsewhere than the opening: fixed, within a phrase, and by log of the note number.
+   * Not fitted: nearly all measured singers start on a phrase, so a fit makes that a requirement.
+   */
+  laterStartCost: 0.5,
+  midPhraseCost: 3.5,
+  lateStartCost: 0.3,
   /** Bounds of the ratio of sung to written intervals. */
   minIntervalScale: 0.55,
   maxIntervalScale: 1.25,
@@ -149,63 +173,59 @@ export const ALIGNMENT = {
 /** Fitted by `bench/recognition/fit-weights.ts`. A segment's weight runs from 0 to 1. */
 export const WEIGHTS = {
   /** Steady frames at which a segment weighs half, and the steepness of that curve. */
-  halfWeightFrames: 8,
-  weightExponent: 1.4,
+  halfWeightFrames: 8.86,
+  weightExponent: 1.1,
   /** How much less a short segment weighs when it slides up into a longer one. */
-  scoopDiscount: 1.3,
+  scoopDiscount: 2.3,
   /** Silence at which a gap counts half as a new syllable, and half as a pause. */
-  halfGapSeconds: 0.025,
-  halfPauseSeconds: 0.16,
+  halfGapSeconds: 0.0327,
+  halfPauseSeconds: 0.184,
 
   /** Cost for each unit of weight of a wrong pitch, and the error at which half of it applies. */
-  wrongPitchCost: 2.7,
-  halfWrongSemitones: 0.85,
-  costPerSemitone: 0.35,
+  wrongPitchCost: 2.52,
+  halfWrongSemitones: 1.16,
+  costPerSemitone: 0.374,
   /** The error that a note sung in another octave counts as. */
-  octaveErrorSemitones: 2,
+  octaveErrorSemitones: 1.48,
   /** Fraction of a pitch error, up to the limit below, by which the key follows the singer. */
-  keyGain: 0.8,
-  maxKeyErrorSemitones: 1,
+  keyGain: 0.965,
+  maxKeyErrorSemitones: 1.05,
 
   /** Slope of the cost of a relative timing error, and the error up to which it is quadratic. */
-  timingCost: 5,
-  timingTolerance: 0.06,
+  timingCost: 6.2,
+  timingTolerance: 0.0408,
   /** Added to both durations, since short notes are timed no better than longer ones. */
-  timingFloorSeconds: 0.13,
+  timingFloorSeconds: 0.114,
   /** Factors on the timing cost of a note before a pause, when too short and when too long. */
-  shortPauseFactor: 0.12,
-  longPauseFactor: 1,
+  shortPauseFactor: 0.0382,
+  longPauseFactor: 1.97,
   /** Fraction of a relative timing error by which the tempo follows the singer. */
-  tempoGain: 0.18,
+  tempoGain: 0.243,
   /** Fraction of a late or early onset, up to the limit below, that the next note makes up. */
-  lagGain: 0.45,
-  maxLagSeconds: 0.16,
+  lagGain: 0.355,
+  maxLagSeconds: 0.142,
 
   /** A segment that continues a note: fixed, after a gap, after a pause, by weight, by fall. */
-  splitCost: 0.26,
+  splitCost: 0.123,
   splitGapCost: 1.6,
-  splitPauseCost: 0.85,
-  splitWeightCost: 1,
-  splitFallCost: 0.4,
+  splitPauseCost: 0.89,
+  splitWeightCost: 0.583,
+  splitFallCost: 0.38,
   /** A note with no segment of its own: a repeated pitch, another pitch, and for each second. */
-  mergeRepeatCost: 0.4,
-  mergeChangeCost: 0.9,
-  mergeCostPerSecond: 1.2,
+  mergeRepeatCost: 0.438,
+  mergeChangeCost: 0.568,
+  mergeCostPerSecond: 2.6,
   /** Factor on those costs in a take, whose notes are less certain than a score's. */
-  takeMergeFactor: 0.45,
+  takeMergeFactor: 0.445,
 
   /** Each unit of weight left unaligned: within a melody, and beyond the ends of a take. */
-  skipCost: 5,
-  takeOverrunCost: 3.5,
+  skipCost: 4.83,
+  takeOverrunCost: 4.44,
   /** A score's cost over a take: a family's few takes are each likelier to be hummed. */
-  scoreCost: 1,
+  scoreCost: 2.14,
 
-  /** Starting elsewhere than the opening: fixed, within a phrase, and by log of the note number. */
-  laterStartCost: 0.7,
-  midPhraseCost: 1,
-  lateStartCost: 0.4,
   /** For each unit by which the interval scale differs from 1. */
-  intervalScaleCost: 4.5,
+  intervalScaleCost: 1.33,
 };
 
 /** Fitted by `bench/recognition/fit-weights.ts`. See `match/confidence.ts`. */

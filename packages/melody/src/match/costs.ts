@@ -61,9 +61,9 @@ export function getStartCost(index: MelodyIndex, melody: number, note: number): 
   const position = note - index.noteOffsets[melody];
   if (position === 0) return 0;
   return (
-    WEIGHTS.laterStartCost +
-    WEIGHTS.midPhraseCost * (1 - index.phraseStrengths[note]) +
-    WEIGHTS.lateStartCost * Math.log(1 + position / NOTES_PER_LINE)
+    ALIGNMENT.laterStartCost +
+    ALIGNMENT.midPhraseCost * (1 - index.phraseStrengths[note]) +
+    ALIGNMENT.lateStartCost * Math.log(1 + position / NOTES_PER_LINE)
   );
 }
 

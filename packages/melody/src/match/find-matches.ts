@@ -23,15 +23,30 @@ function selectCheapest(alignments: Alignment[], countPerTune: number): Alignmen
     });
 }
 
-/** Aligns each list of placements, refines the best, and returns one alignment a tune, best first. */
+function alignUntilDecided(query: Query, placementLists: Placement[][]): Alignment[] {
+  const { narrowBeam, wideBeam, wideBeamPlacementCount } = ALIGNMENT;
+  const alignmentLists = placementLists.map((): Alignment[] => []);
+  for (const { fraction, lead } of ALIGNMENT.rounds) {
+    placementLists.forEach((placements, list) => {
+      for (let rank = alignmentLists[list].length; rank < fraction * placements.length; rank++) {
+        const beam = rank < wideBeamPlacementCount ? wideBeam : narrowBeam;
+        alignmentLists[list].push(alignQuery(query, placements[rank], beam));
+      }
+    });
+    const [best, runnerUp] = selectCheapest(alignmentLists.flat(), 1);
+    if (runnerUp && runnerUp.cost - best.cost >= lead) break;
+  }
+  return alignmentLists.flat();
+}
+
+/** Aligns lists of placements, each with its likeliest first. Returns one a tune, best first. */
 export function matchPlacements(query: Query, placementLists: Placement[][]): Alignment[] {
-  const { narrowBeam, wideBeam, finalistCount, finalistsPerTune, wideBeamPlacementCount } =
-    ALIGNMENT;
-  const alignments = placementLists.flatMap((placements) =>
-    placements.map((placement, rank) =>
-      alignQuery(query, placement, rank < wideBeamPlacementCount ? wideBeam : narrowBeam),
-    ),
-  );
+  return refineAlignments(query, alignUntilDecided(query, placementLists));
+}
+
+/** Refits and realigns the cheapest alignments. Returns one for each tune, best first. */
+export function refineAlignments(query: Query, alignments: Alignment[]): Alignment[] {
+  const { wideBeam, finalistCount, finalistsPerTune } = ALIGNMENT;
   const finalists = selectCheapest(alignments, finalistsPerTune)
     .slice(0, finalistCount)
     .map((alignment) => alignQuery(query, refitPlacement(query, alignment), wideBeam));
@@ -42,6 +57,6 @@ export function matchPlacements(query: Query, placementLists: Placement[][]): Al
 export function findMatches(query: Query, indexes: MelodyIndex[]): Alignment[] {
   return matchPlacements(
     query,
-    indexes.map((index) => shortlistPlacements(query.outline, index)),
+    indexes.map((index) => shortlistPlacements(query.outlines, index)),
   );
 }

@@ -42,7 +42,8 @@ export class PathGrid {
   /** Records a path if it is the cell's cheapest and within the beam. Returns the cell or `NO_CELL`. */
   offerPath(row: number, column: number, cost: number, previousCell: number): number {
     const cell = row * COLUMN_COUNT + column;
-    if (cost >= this.costs[cell] || cost > this.costLimits[row]) return NO_CELL;
+    // Negated so that NaN is refused: accepting it could link a cell to itself.
+    if (!(cost < this.costs[cell] && cost <= this.costLimits[row])) return NO_CELL;
     this.costs[cell] = cost;
     this.previousCells[cell] = previousCell;
     if (column < this.minColumns[row]) this.minColumns[row] = column;

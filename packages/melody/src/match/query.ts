@@ -13,7 +13,7 @@ export interface HumOutline extends Outline {
 
 export interface SegmentedHum {
   segments: Segment[];
-  outline: HumOutline;
+  outlines: HumOutline[];
 }
 
 /** A hum prepared for matching. Each array has one entry for each segment. */
@@ -28,7 +28,7 @@ export interface Query extends Contour {
   pauseStrengths: Float64Array;
   /** The cost if the segment continues the note of the one before. */
   splitCosts: Float64Array;
-  outline: HumOutline;
+  outlines: HumOutline[];
 }
 
 export const MAX_QUERY_FRAMES = LIMITS.humSeconds * PITCH_LINE_FRAMES_PER_SECOND;
@@ -47,14 +47,20 @@ function buildContour(segments: Segment[]): Contour {
   };
 }
 
+function buildHumOutline(segments: Segment[]): HumOutline {
+  const outline = buildOutline(buildContour(segments), [0, segments.length]);
+  const onsetSeconds = Array.from(outline.notes, (segment) => segments[segment].startSeconds);
+  return { ...outline, onsetSeconds };
+}
+
 export function segmentHum(pitchLine: PitchLine): SegmentedHum {
   const pitches = getSteadiedPitches(pitchLine.slice(0, MAX_QUERY_FRAMES));
-  const coarseSegments = segmentPitches(pitches, SEGMENTATION.coarseSplitError);
-  const outline = buildOutline(buildContour(coarseSegments), [0, coarseSegments.length]);
-  const onsetSeconds = Array.from(outline.notes, (segment) => coarseSegments[segment].startSeconds);
+  const { fineSplitError, mediumSplitError, coarseSplitError } = SEGMENTATION;
   return {
-    segments: segmentPitches(pitches, SEGMENTATION.fineSplitError),
-    outline: { ...outline, onsetSeconds },
+    segments: segmentPitches(pitches, fineSplitError),
+    outlines: [mediumSplitError, coarseSplitError].map((splitError) =>
+      buildHumOutline(segmentPitches(pitches, splitError)),
+    ),
   };
 }
 
@@ -73,7 +79,7 @@ function getWeights(segments: Segment[], gapSeconds: Float64Array): Float64Array
   });
 }
 
-export function buildQuery({ segments, outline }: SegmentedHum): Query {
+export function buildQuery({ segments, outlines }: SegmentedHum): Query {
   const { pitches, starts } = buildContour(segments);
   const gapSeconds = new Float64Array(
     segments.map((segment, index) => starts[index + 1] - getEndSeconds(segment)),
@@ -94,5 +100,5 @@ export function buildQuery({ segments, outline }: SegmentedHum): Query {
     );
   });
   const weightSums = getPrefixSums(weights);
-  return { pitches, starts, weights, weightSums, gapSeconds, pauseStrengths, splitCosts, outline };
+  return { pitches, starts, weights, weightSums, gapSeconds, pauseStrengths, splitCosts, outlines };
 }

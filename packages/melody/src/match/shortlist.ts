@@ -20,6 +20,7 @@ interface StepRange {
 
 /** A window of the hum that resembles a window of the index. */
 interface WindowHit {
+  hum: HumOutline;
   sung: StepRange;
   written: StepRange;
   vote: number;
@@ -42,7 +43,7 @@ function listWindows(hum: Outline, type: WindowType): StepRange[] {
   return windows;
 }
 
-function findHits(hum: Outline, index: MelodyIndex, effort: number): WindowHit[] {
+function findHits(hum: HumOutline, index: MelodyIndex, effort: number): WindowHit[] {
   const vector = new Int8Array(INDEXING.dimensionCount);
   const hits: WindowHit[] = [];
   INDEXING.windowTypes.forEach((type, typeIndex) => {
@@ -67,6 +68,7 @@ function findHits(hum: Outline, index: MelodyIndex, effort: number): WindowHit[]
         const tempoDeviation = getTempoDeviation(getTimeScale(hum, sung, index.outline, written));
         const tempoFactor = 1 - SHORTLIST.offTempoVoteLoss * tempoDeviation;
         hits.push({
+          hum,
           sung,
           written,
           vote: (SHORTLIST.baseVote + closeness) * Math.sqrt(type.stepCount) * tempoFactor,
@@ -90,12 +92,12 @@ function getTimeScale(
 }
 
 /** Adds up the votes of hits that put the middle of the hum at the same place in a melody. */
-function countVotes(hum: Outline, melodies: Outline, hits: WindowHit[]): Bucket[] {
+function countVotes(melodies: Outline, hits: WindowHit[]): Bucket[] {
   const { starts, stepOffsets } = melodies;
-  const humSeconds = getSpanSeconds(hum, 0, hum.pitches.length);
   const buckets = new Map<number, Bucket>();
   for (const hit of hits) {
-    const { sung, written } = hit;
+    const { hum, sung, written } = hit;
+    const humSeconds = getSpanSeconds(hum, 0, hum.pitches.length);
     const melody = findFloorIndex(stepOffsets, written.start, 0, stepOffsets.length);
     const firstStep = stepOffsets[melody];
     const rate =
@@ -121,16 +123,17 @@ function countVotes(hum: Outline, melodies: Outline, hits: WindowHit[]): Bucket[
 }
 
 /** Returns the placements of the hum that are worth aligning, with the most votes first. */
-export function shortlistPlacements(hum: HumOutline, index: MelodyIndex): Placement[] {
+export function shortlistPlacements(hums: HumOutline[], index: MelodyIndex): Placement[] {
   const { outline } = index;
   const effort = Math.max(
     SHORTLIST.minEffort,
     Math.sqrt(index.pitches.length / SHORTLIST.referenceNoteCount),
   );
-  return countVotes(hum, outline, findHits(hum, index, effort))
+  const hits = hums.flatMap((hum) => findHits(hum, index, effort / hums.length));
+  return countVotes(outline, hits)
     .sort((a, b) => b.voteSum - a.voteSum)
     .slice(0, effort * SHORTLIST.placementCount)
-    .map(({ melody, bestHit: { sung, written } }) => ({
+    .map(({ melody, bestHit: { hum, sung, written } }) => ({
       index,
       melody,
       anchorNote: outline.notes[written.start],

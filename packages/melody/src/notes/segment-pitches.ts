@@ -1,4 +1,5 @@
 import { PITCH_LINE_FRAMES_PER_SECOND, type PitchLine } from '@anouta/core';
+import { findVoicedRuns } from '../pitch/voiced-runs';
 import type { Note } from '../score';
 import { getPrefixSums, saturate } from '../statistics';
 import { SEGMENTATION } from '../tunables';
@@ -10,25 +11,9 @@ export interface Segment extends Note {
   steadyFrameCount: number;
 }
 
-interface FrameRange {
-  start: number;
-  end: number;
-}
-
 /** Returns each frame's pitch in semitones, without tremor, or 0 where it is unvoiced. */
 export function getSteadiedPitches(pitchLine: PitchLine): number[] {
   return removeTremor(pitchLine.map((cents) => cents / 100));
-}
-
-function findVoicedRuns(pitches: number[]): FrameRange[] {
-  const runs: FrameRange[] = [];
-  let start = 0;
-  for (let frame = 0; frame <= pitches.length; frame++) {
-    if (pitches[frame] > 0) continue;
-    if (frame > start) runs.push({ start, end: frame });
-    start = frame + 1;
-  }
-  return runs;
 }
 
 /** Returns each frame's weight: 1 where the pitch is level, and towards 0 in a slide. */

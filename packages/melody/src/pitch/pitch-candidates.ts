@@ -9,7 +9,7 @@ export interface PitchCandidate {
 
 const MAX_HARMONIC = 16;
 const KERNEL_STEPS_PER_HARMONIC = 64;
-/** Distance from a whole harmonic number within which a peak refines the fundamental. */
+/** Distance from a whole harmonic number within which a peak is that harmonic. */
 const HARMONIC_TOLERANCE = 0.15;
 const DUPLICATE_SEMITONES = 0.5;
 
@@ -37,21 +37,19 @@ function computeSalience(peaks: SpectralPeak[], fundamentalHz: number): number {
   return salience;
 }
 
+export function isHarmonic({ frequencyHz }: SpectralPeak, fundamentalHz: number): boolean {
+  const ratio = frequencyHz / fundamentalHz;
+  return Math.abs(ratio - Math.max(1, Math.round(ratio))) < HARMONIC_TOLERANCE;
+}
+
 /** Returns the weighted mean of the fundamentals implied by the harmonics of `estimateHz`. */
 function refineFundamental(peaks: SpectralPeak[], estimateHz: number): number {
   let frequencySum = 0;
   let harmonicSum = 0;
-  for (const { frequencyHz, weight } of peaks) {
-    const ratio = frequencyHz / estimateHz;
-    const harmonic = Math.round(ratio);
-    if (
-      harmonic >= 1 &&
-      harmonic <= MAX_HARMONIC &&
-      Math.abs(ratio - harmonic) < HARMONIC_TOLERANCE
-    ) {
-      frequencySum += weight * frequencyHz;
-      harmonicSum += weight * harmonic;
-    }
+  for (const peak of peaks) {
+    if (!isHarmonic(peak, estimateHz)) continue;
+    frequencySum += peak.weight * peak.frequencyHz;
+    harmonicSum += peak.weight * Math.round(peak.frequencyHz / estimateHz);
   }
   return frequencySum / harmonicSum;
 }

@@ -37,7 +37,7 @@ export function findPitchPath(frames: PitchCandidate[][]): number[] {
   const strongest = frames.flatMap((candidates) => candidates.slice(0, 1));
   const loudSalience = getQuantile(
     strongest.map(({ salience }) => salience),
-    0.85,
+    PITCH_TRACKING.loudQuantile,
   );
   const centrePitch = getMedian(
     strongest.filter(({ salience }) => salience > loudSalience / 2).map(({ pitch }) => pitch),

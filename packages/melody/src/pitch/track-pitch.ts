@@ -4,6 +4,7 @@ import { getSum } from '../statistics';
 import { PITCH_TRACKING, SPECTRUM } from '../tunables';
 import { findPitchCandidates } from './pitch-candidates';
 import { findPitchPath } from './pitch-path';
+import { removeBackground } from './remove-background';
 import { findSpectralPeaks } from './spectral-peaks';
 
 function isLevelDip(levels: number[], frame: number): boolean {
@@ -22,7 +23,8 @@ export function trackPitch(samples: Float32Array, sampleRate: number): PitchLine
     resample(samples, { from: sampleRate, to: SPECTRUM.sampleRateHz }),
   );
   const levels = frames.map((peaks) => getSum(peaks.map(({ weight }) => weight)));
-  return findPitchPath(frames.map(findPitchCandidates)).map((pitch, frame) =>
+  const pitches = findPitchPath(frames.map(findPitchCandidates));
+  return removeBackground(pitches, frames).map((pitch, frame) =>
     isLevelDip(levels, frame) ? 0 : Math.round(100 * pitch),
   );
 }
