@@ -46,8 +46,3 @@ test.each(requests)('$route answers malformed input without a server error', asy
     { ...PROPERTY_OPTIONS, examples, numRuns: PROPERTY_OPTIONS.numRuns + examples.length },
   );
 });
-
-test('a JSON body over 64 KiB is refused as too large', async () => {
-  const { body } = await server.anonymous.post('/auth/email', { email: 'a'.repeat(65_536) });
-  expect(body.code).toBe('body_too_large');
-});

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { normalizeClientIp } from '@anouta/server/http/client-ip';
 import { RATE_LIMITS } from '@anouta/server/http/rate-limiter';
-import { beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { startSuiteServer } from '../support/suite-server';
+import { exhaustRateLimit } from '../support/test-rate-limits';
 import { createOwner } from '../support/test-users';
 
 const PROXY_IP = '10.0.0.5';
@@ -11,15 +12,9 @@ const OTHER_CLIENT_IP = '192.0.2.2';
 
 // `inject` opens no connection. It only labels the request with a peer address.
 const server = await startSuiteServer({ environment: { TRUSTED_PROXIES: '10.0.0.0/24' } });
-beforeEach(() => server.database.deleteFrom('rateLimits').execute());
 
-async function exhaustCodeLimit(clientIp) {
-  await server.context.rateLimiter.consume('codesPerIp', normalizeClientIp(clientIp));
-  await server.database
-    .updateTable('rateLimits')
-    .set({ points: RATE_LIMITS.codesPerIp.points })
-    .execute();
-}
+const exhaustCodeLimit = (clientIp) =>
+  exhaustRateLimit(server, 'codesPerIp', normalizeClientIp(clientIp));
 
 async function requestCode(remoteAddress, forwardedFor, email = `${randomUUID()}@example.com`) {
   const headers = { 'x-forwarded-for': forwardedFor };

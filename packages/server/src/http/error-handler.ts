@@ -18,7 +18,7 @@ export function handleError(
 ): void {
   const { code, message, retryAfterSeconds } = convertToApiError(error);
   if (code === 'internal_error') request.log.error({ err: error }, 'request failed');
-  if (isDatabaseUnavailableError(error)) request.log.warn({ err: error }, 'database unavailable');
+  if (code === 'service_unavailable') request.log.warn({ err: error }, 'service unavailable');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.status(ERROR_STATUS[code]).send({ code, message: message.slice(0, MAX_MESSAGE_LENGTH) });
 }

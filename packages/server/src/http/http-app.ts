@@ -1,7 +1,5 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
-import { LIMITS } from '@anouta/core';
 import cors from '@fastify/cors';
-import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   serializerCompiler,
@@ -12,6 +10,7 @@ import type { Settings } from '../settings';
 import { ApiError } from './api-error';
 import { drainConnectionsOnClose } from './connection-drain';
 import { handleError } from './error-handler';
+import { registerMultipart } from './multipart';
 import { registerOpenApi } from './open-api';
 
 export type HttpApp = FastifyInstance<
@@ -70,9 +69,7 @@ export async function createHttpApp(
       maxAge: CORS_MAX_AGE_SECONDS,
     });
   }
-  await app.register(multipart, {
-    limits: { fileSize: LIMITS.maxClipBytes, files: 1, fields: 10, fieldSize: 1024 },
-  });
+  await registerMultipart(app);
   await registerOpenApi(app);
   return app;
 }
