@@ -10,12 +10,13 @@ import { localPush } from './src/local-push';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';
 
 const platformServices =
-  Platform.OS === 'web' ? prepareBrowser(apiUrl) : { ...deviceServices, apiUrl, push: localPush };
+  Platform.OS === 'web'
+    ? prepareBrowser(apiUrl)
+    : { ...deviceServices, apiUrl, push: localPush, billing: localBilling };
 
 registerRootComponent(
   createApp({
     ...platformServices,
     appleSignIn: createLocalAppleSignIn(platformServices.apiUrl),
-    billing: localBilling,
   }),
 );

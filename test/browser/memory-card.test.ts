@@ -22,7 +22,7 @@ const server = await startSuiteServer({ services: { textGenerator: { generateTex
 const { openApp, setMicrophoneAudio } = await startSuiteBrowser(server);
 const RECALL_QUESTION = /remember|recall|what year|who sang|name of/i;
 /** Furusato is older than the test person, so its card is set in the year that they were 10. */
-const CARD_YEAR = '1955 (Showa 30)';
+const CARD_YEAR = 'Showa 30';
 
 afterEach(() => generateText.mockReset());
 

@@ -22,10 +22,10 @@ async function openPaywall(page: Page) {
   await pressButton(page, 'Subscription');
 }
 
-/** Restarts the app after the local store has changed the subscription to `plan`. */
-async function restartWithStorePlan(page: Page, plan: string) {
+/** Restarts the app with one of the dev entry's query parameters. */
+async function restartWithParameter(page: Page, name: string, value: string) {
   const url = new URL(page.url());
-  url.searchParams.set('plan', plan);
+  url.searchParams.set(name, value);
   await page.goto(url.href);
 }
 
@@ -79,7 +79,7 @@ test('a renewal in the store reaches the server without user action', async () =
   await pressButton(page, 'Start the free trial');
   await expectHeading(page, 'Settings');
 
-  await restartWithStorePlan(page, 'premium');
+  await restartWithParameter(page, 'plan', 'premium');
   await expect.poll(async () => (await owner.get('/plans/current')).body.plan).toBe('premium');
 });
 
@@ -112,4 +112,12 @@ test('purchases_unavailable is shown as purchases not being open', async () => {
   await openPaywall(page);
   await pressButton(page, 'Start the free trial');
   await expectText(page, 'Purchases are not open yet.');
+});
+
+test('without BillingService the paywall says that purchases are not open, and shows no price', async () => {
+  const page = await openApp({ user: await createOwner(server) });
+  await restartWithParameter(page, 'billing', 'off');
+  await openPaywall(page);
+  await expectText(page, 'Purchases are not open yet.');
+  expect(await getText(page, /¥|trial/).count()).toBe(0);
 });

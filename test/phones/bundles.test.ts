@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { SAMPLE_EMAILS, SAMPLE_INVITE_CODE } from '../../dev/server/sample-families';
-import { createOutputDirectory, runExpoTool } from './expo-cli';
+import { createOutputDirectory, MOBILE_DIRECTORY, runExpoTool } from './expo-cli';
+import { listLibraryLicenses } from './library-licenses';
 
 const DEV_ONLY_STRINGS = [
   ...Object.values(SAMPLE_EMAILS),
@@ -34,9 +35,13 @@ function readExportedFile(platform, extension) {
   );
 }
 
+function readSources(platform) {
+  return JSON.parse(readExportedFile(platform, '.map').toString()).sources;
+}
+
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   const bytecode = readExportedFile(platform, '.hbc');
-  const { sources } = JSON.parse(readExportedFile(platform, '.map').toString());
+  const sources = readSources(platform);
 
   test("holds the app's own strings in searchable form", () => {
     expect(bytecode.includes('/search/hum')).toBe(true);
@@ -55,4 +60,11 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     );
     expect(directories).toEqual(new Set(['packages/core', 'packages/mobile']));
   });
+});
+
+test('the licences screen lists exactly the bundled libraries', async () => {
+  const licenses = listLibraryLicenses(['ios', 'android'].flatMap(readSources));
+  await expect(`${JSON.stringify(licenses, null, 2)}\n`).toMatchFileSnapshot(
+    path.join(MOBILE_DIRECTORY, 'src/screens/licenses-screen/libraries.json'),
+  );
 });

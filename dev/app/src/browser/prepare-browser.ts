@@ -1,6 +1,6 @@
 import { planSchema } from '@anouta/core';
 import type { AppServices } from '@anouta/mobile';
-import { setStorePlan } from '../local-billing';
+import { localBilling, setStorePlan } from '../local-billing';
 import { emulateBackButton } from './back-button';
 import { browserServices } from './browser-services';
 import { emulateFontScale } from './font-scale';
@@ -13,6 +13,7 @@ import { disableVoiceProcessing, replaceMicrophone } from './microphone';
  * - `hum=TUNE_ID` records a synthesised hum of that tune in place of the microphone.
  * - `fontScale=2` emulates the system's text size.
  * - `plan=free`, `trial` or `premium` sets the subscription that the local store reports.
+ * - `billing=off` leaves out BillingService, as the production entry does.
  * - `api=URL` overrides `defaultApiUrl`.
  */
 export function prepareBrowser(defaultApiUrl: string): Omit<AppServices, 'appleSignIn'> {
@@ -30,5 +31,6 @@ export function prepareBrowser(defaultApiUrl: string): Omit<AppServices, 'appleS
   document.documentElement.style.colorScheme = 'dark';
   Object.assign(document.body.style, { maxWidth: '480px', margin: '0 auto' });
 
-  return { ...browserServices, apiUrl };
+  const billing = parameters.get('billing') === 'off' ? undefined : localBilling;
+  return { ...browserServices, apiUrl, billing };
 }

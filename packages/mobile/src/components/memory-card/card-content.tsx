@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsStackedLayout } from '../../hooks/use-text-size';
+import { Icon } from '../icon';
 import { Text } from '../text';
 import { SettingHeading } from './setting-heading';
 
 export function CardContent({ card }: { card: MemoryCard }): ReactNode {
   const { t } = useTranslation('memoryCard');
-  const layout = useIsStackedLayout() ? 'flex-col' : 'flex-row gap-3';
+  const isStacked = useIsStackedLayout();
   return (
     <>
       <SettingHeading setting={card.setting} />
@@ -16,17 +17,15 @@ export function CardContent({ card }: { card: MemoryCard }): ReactNode {
       <Text variant="label" color="memory" role="heading" className="mt-2">
         {t('questions')}
       </Text>
+      {/* Unnumbered, so that they do not read as a quiz. */}
       <View role="list" className="gap-2">
-        {card.questions.map((question, index) => (
+        {card.questions.map((question) => (
           <View
             key={question}
             role="listitem"
-            accessible
-            className={`rounded-card bg-page p-3.5 ${layout}`}
+            className="flex-row items-center gap-3 rounded-card bg-page p-3"
           >
-            <Text color="memory" isBold>
-              {index + 1}
-            </Text>
+            {!isStacked && <Icon name="message-circle" size={22} color="memory" />}
             <Text color="primary" className="shrink">
               {question}
             </Text>

@@ -14,12 +14,13 @@ export function SettingHeading({ setting }: { setting: CardSetting }): ReactNode
 
   if (isSensitiveSetting(setting)) return <Text variant="heading">{place}</Text>;
   return (
-    <View accessible>
+    <View accessible className="border-b border-memory/30 pb-4">
+      <View className="flex-row flex-wrap items-baseline gap-x-3">
+        <Text variant="title">{t('year', { year })}</Text>
+        <Text color="secondary">{eraYear}</Text>
+      </View>
+      <Text variant="label">{t('ageAndPlace', { age, place })}</Text>
       <Text variant="caption">{t(`framing.${framing}`)}</Text>
-      <Text variant="heading">{t('year', { year, eraYear })}</Text>
-      <Text variant="label" color="memory">
-        {t('ageAndPlace', { age, place })}
-      </Text>
     </View>
   );
 }

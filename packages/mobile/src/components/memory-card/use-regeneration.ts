@@ -16,7 +16,7 @@ interface Regeneration {
 export function useRegeneration(card: MemoryCard): Regeneration {
   const openPaywall = useOpenPaywall();
   const request = useMutation({
-    mutationFn: () => regenerateCard(card),
+    mutationFn: regenerateCard,
     onError(error) {
       if (getFailureReason(error) === 'plan_required')
         openPaywall('plan_required', startRegeneration);
@@ -24,10 +24,11 @@ export function useRegeneration(card: MemoryCard): Regeneration {
       else refreshCard(card).catch(logError);
     },
   });
-  const errorMessage = useErrorMessage(request.error);
+  // An error is out of date once the card has changed.
+  const errorMessage = useErrorMessage(request.variables === card ? request.error : null);
 
   function startRegeneration(): void {
-    request.mutate();
+    request.mutate(card);
   }
 
   return {

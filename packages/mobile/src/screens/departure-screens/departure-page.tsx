@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { ConfirmDialog } from '../../components/confirm-dialog';
@@ -33,20 +34,30 @@ export function DeparturePage({ kind, onConfirm }: DeparturePageProps): ReactNod
 
   return (
     <Screen title={t(`${kind}.title`)} onBack={navigation.goBack}>
-      <Card>
-        {successor ? (
-          <Text>{t(`${kind}.content`)}</Text>
-        ) : (
-          <Text color="error">{t('departure.albumDeleted')}</Text>
+      <View className="gap-3">
+        <Card
+          icon="disc"
+          title={t('departure.albumTitle')}
+          description={successor && t(`${kind}.content`)}
+        >
+          {!successor && <Text color="error">{t('departure.albumDeleted')}</Text>}
+        </Card>
+        {unsentCount > 0 && (
+          <Card icon="upload-cloud" title={t('departure.unsentTitle')}>
+            <Text color="error">{t('unsent', { count: unsentCount })}</Text>
+          </Card>
         )}
         {successor && user.role === 'owner' && (
-          <Text>
-            {t('departure.newOwner', { name: successor.displayName || t('talk:unnamedMember') })}
-          </Text>
+          <Card
+            icon="key"
+            title={t('members.roles.owner')}
+            description={t('departure.newOwner', {
+              name: successor.displayName || t('talk:unnamedMember'),
+            })}
+          />
         )}
-        {unsentCount > 0 && <Text color="error">{t('unsent', { count: unsentCount })}</Text>}
-        <Text>{t(`${kind}.subscription`)}</Text>
-      </Card>
+        <Card icon="star" title={t('subscription')} description={t(`${kind}.subscription`)} />
+      </View>
       <Section title={t('departure.exportFirst')}>
         <ExportCard />
       </Section>

@@ -47,8 +47,8 @@ function LicenseDialog({ work, onClose }: { work: LicensedWork; onClose: () => v
       onClose={onClose}
       footer={<Button label={t('close')} variant="secondary" onPress={onClose} />}
     >
-      {getLicenseTerms(work.license).map((paragraph) => (
-        <Text key={paragraph} variant="caption">
+      {getLicenseTerms(work.license).map((paragraph, index) => (
+        <Text key={index} variant="caption">
           {paragraph}
         </Text>
       ))}

@@ -2,7 +2,7 @@ import libraries from './libraries.json';
 
 export interface LicensedWork {
   name: string;
-  /** An SPDX identifier. */
+  /** An SPDX identifier, or several joined by AND. */
   license: string;
   /** Empty when the package has no copyright notice. */
   copyright: string;

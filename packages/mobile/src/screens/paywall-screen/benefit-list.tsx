@@ -15,14 +15,16 @@ const BENEFITS = [
 
 export function BenefitList(): ReactNode {
   const { t } = useTranslation('paywall');
-  const layout = useIsStackedLayout() ? 'flex-col gap-2' : 'flex-row items-center gap-3';
+  const isStacked = useIsStackedLayout();
   return (
     <Card tone="memory">
       {BENEFITS.map(({ name, icon }) => (
-        <View key={name} accessible className={layout}>
-          <View className="h-10 w-10 items-center justify-center rounded-card bg-memory">
-            <Icon name={icon} size={22} color="inverse" />
-          </View>
+        <View key={name} accessible className="flex-row items-center gap-3">
+          {!isStacked && (
+            <View className="h-10 w-10 items-center justify-center rounded-card bg-memory">
+              <Icon name={icon} size={22} color="inverse" />
+            </View>
+          )}
           <View className="shrink">
             <Text variant="label">{t(`benefits.${name}.title`)}</Text>
             <Text variant="caption">{t(`benefits.${name}.detail`)}</Text>
