@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { MIN_PERSON_FONT_SIZE } from '../../hooks/use-text-pages';
+import { useWrappedLabel } from '../../hooks/use-wrapped-label';
 import { COLORS } from '../../theme';
 import { Icon, type IconName } from '../icon';
 import { Spinner } from '../spinner';
@@ -25,17 +26,18 @@ export function PillButton({
   onPress,
   isPrimary = false,
 }: PersonAction & { isPrimary?: boolean }): ReactNode {
+  const { text } = useWrappedLabel(label);
   const color = isPrimary ? 'inverse' : 'primary';
   const surface = isPrimary ? 'border-primary bg-primary' : 'border-control bg-card';
   return (
     <PersonPressable
       accessibilityLabel={label}
       onPress={onPress}
-      className={`flex-row justify-center gap-3 rounded-full border px-5 ${surface}`}
+      className={`flex-row justify-center gap-3 rounded-full border px-3 ${surface}`}
     >
       <Icon name={icon} size={ICON_SIZE} color={color} />
-      <PersonText isLabel fontSize={MIN_PERSON_FONT_SIZE} color={color} className="max-w-51 shrink">
-        {label}
+      <PersonText isLabel fontSize={MIN_PERSON_FONT_SIZE} color={color} className="shrink">
+        {text}
       </PersonText>
     </PersonPressable>
   );

@@ -8,14 +8,10 @@ import { PillButton, type PersonAction } from './person-buttons';
 export const PERSON_GUTTER = 12;
 const MIN_REGULAR_HEIGHT = 700;
 
-export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-}
-
 /** A page of person mode. It never scrolls, so its children must share its height. */
 export function PersonScreen({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
-  const gap = useIsShortScreen() ? 8 : 12;
+  const gap = useWindowDimensions().height < MIN_REGULAR_HEIGHT ? 8 : 14;
   return (
     <View
       className="flex-1 bg-page"

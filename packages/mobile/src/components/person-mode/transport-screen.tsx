@@ -4,7 +4,7 @@ import { TileButton, type PersonAction } from './person-buttons';
 import { MenuButton, PersonScreen, useMenuAction } from './person-screen';
 
 /** The narrowest screen on which the circle fits between the two tiles. */
-const MIN_SINGLE_ROW_WIDTH = 372;
+const MIN_SINGLE_ROW_WIDTH = 375;
 
 interface TransportScreenProps {
   /** A null action leaves its slot empty, so that the other buttons do not move. */

@@ -6,27 +6,27 @@ import { PersonPressable } from '../../components/person-mode/person-pressable';
 import { PERSON_GUTTER } from '../../components/person-mode/person-screen';
 import { PersonText } from '../../components/person-mode/person-text';
 import { usePersonFontSize } from '../../hooks/use-text-pages';
-import { joinLines, wrapText } from '../../services/text/wrap-text';
-import { useLanguage } from '../../stores/preferences-store';
+import { useWrappedLabel } from '../../hooks/use-wrapped-label';
+import { FONT_SIZES } from '../../theme';
 
-/** The width in which every label of the menu fits on two lines. */
-const LABEL_WIDTHS_EM = { ja: 5.1, en: 6.6 };
-/** The padding at each side, and the gap between badge and label. */
-const SPACING = 12;
-const MIN_BADGE_SIZE = 44;
-const MAX_BADGE_SIZE = 76;
+/** The least padding at each side, and the least gap between badge and label. */
+const MIN_SPACING = 12;
+const MIN_BADGE_SIZE = 40;
+const MAX_BADGE_SIZE = 84;
 
 interface MenuItemProps extends PersonAction {
   /** Marks the item in amber, and is spoken as its hint. */
   highlight?: string;
 }
 
+/** The label grows into any spare width. Where width is short, the badge shrinks or is omitted. */
 export function MenuItem({ label, icon, highlight, onPress }: MenuItemProps): ReactNode {
-  const { width } = useWindowDimensions();
-  const fontSize = usePersonFontSize();
-  const labelWidthEm = LABEL_WIDTHS_EM[useLanguage()];
-  const labelWidth = labelWidthEm * fontSize;
-  const badgeSize = Math.min(MAX_BADGE_SIZE, width - 2 * PERSON_GUTTER - 3 * SPACING - labelWidth);
+  const { text, widthEm } = useWrappedLabel(label);
+  const contentWidth = useWindowDimensions().width - 2 * PERSON_GUTTER - 3 * MIN_SPACING;
+  const fittingFontSize = Math.floor((contentWidth - MAX_BADGE_SIZE) / widthEm);
+  const fontSize = Math.max(usePersonFontSize(), Math.min(fittingFontSize, FONT_SIZES.person.max));
+  const labelWidth = widthEm * fontSize;
+  const badgeSize = Math.min(MAX_BADGE_SIZE, contentWidth - labelWidth);
   const hasBadge = badgeSize >= MIN_BADGE_SIZE;
 
   return (
@@ -51,7 +51,7 @@ export function MenuItem({ label, icon, highlight, onPress }: MenuItemProps): Re
           color="inverse"
           className={hasBadge ? 'text-left' : 'text-center'}
         >
-          {joinLines(wrapText(label, labelWidthEm))}
+          {text}
         </PersonText>
       </View>
     </PersonPressable>

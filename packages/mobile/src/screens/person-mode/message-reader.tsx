@@ -30,9 +30,11 @@ export function MessageReader({ messages }: { messages: TalkPost[] }): ReactNode
     messages.findIndex(({ id }) => id === currentId),
   );
   const message = messages[messageIndex];
+  const date = new Date(message.createdAt);
+  const isFromToday = date.toDateString() === new Date().toDateString();
   const { pages, fontSize, onLayout } = useTextPages({
     title: t('from', { name: message.author?.displayName || t('family') }),
-    caption: t('date', { date: new Date(message.createdAt) }),
+    caption: isFromToday ? '' : t('date', { date }),
     body: message.text,
   });
   const pageIndex =

@@ -4,7 +4,8 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 const NARROW_CHARACTERS: [width: number, characters: string][] = [
   [0.35, " ',.:;_i"],
   [0.4, '!jl'],
-  [0.55, 'Ifrt-"()’“”「」（）・'],
+  [0.5, 'Irt-’“”「」（）・'],
+  [0.55, 'f"()'],
   [0.65, 'Jszcvxy1L、。'],
   [0.7, 'Faegk'],
   [0.75, 'ESTYZbdhnopqu'],

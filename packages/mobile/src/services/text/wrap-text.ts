@@ -6,6 +6,7 @@ const NO_BREAK_BEFORE =
 const NO_BREAK_AFTER = /[「『（(]/;
 const PHRASE_END = /[、。，．！？・：-]/;
 const HIRAGANA = /[ぁ-ゖ]/;
+const WORD_START = /^[一-鿿ァ-ヺA-Za-z0-9０-９「『（]/;
 const HONORIFIC_PREFIX = /[おご]/;
 
 type BoundaryRule = (previous: string, next: string) => boolean;
@@ -62,6 +63,6 @@ function isBreakAllowed(previous: string, next: string): boolean {
 function isPhraseBoundary(previous: string, next: string): boolean {
   if (/\s/.test(previous)) return /\S/.test(next);
   const isHiraganaEnd =
-    HIRAGANA.test(previous) && !HONORIFIC_PREFIX.test(previous) && !HIRAGANA.test(next);
+    HIRAGANA.test(previous) && !HONORIFIC_PREFIX.test(previous) && WORD_START.test(next);
   return isBreakAllowed(previous, next) && (PHRASE_END.test(previous) || isHiraganaEnd);
 }
