@@ -132,7 +132,11 @@ async function resolveInviteCode(
   userId: string,
   clientIp: string,
 ): Promise<string> {
-  const limits = { inviteFailuresPerUser: userId, inviteFailuresPerIp: clientIp };
+  const limits = {
+    inviteFailuresPerUser: userId,
+    inviteFailuresPerIp: clientIp,
+    dailyInviteFailuresPerIp: clientIp,
+  };
   await consumeLimits(rateLimiter, limits);
   const familyId = await findFamilyIdByInviteCode(database, code);
   if (!familyId) throw new ApiError('invite_code_not_found', 'No family has this invite code.');

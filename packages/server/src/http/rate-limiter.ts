@@ -18,6 +18,7 @@ export const RATE_LIMITS = {
   signInFailuresPerIp: { points: 300, duration: 10 * MINUTE },
   inviteFailuresPerUser: { points: 10, duration: HOUR },
   inviteFailuresPerIp: { points: 100, duration: HOUR },
+  dailyInviteFailuresPerIp: { points: 300, duration: DAY },
 };
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
