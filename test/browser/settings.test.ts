@@ -32,7 +32,7 @@ function readDeviceStorage(page: Page) {
 
 test('a saved profile shows in Settings', async () => {
   const page = await openSettings(await createOwner(server));
-  await pressButton(page, 'Profile');
+  await pressButton(page, /^Profile/);
   await fillField(page, 'Birth year', '昭和２５');
   await pressButton(page, 'Save');
   await expectText(page, /Born 1950 · Osaka/);
@@ -41,7 +41,7 @@ test('a saved profile shows in Settings', async () => {
 test('going back from an edited form asks first, and cancelling keeps the text', async () => {
   const owner = await createOwner(server);
   const page = await openSettings(owner);
-  await pressButton(page, 'Your name');
+  await pressButton(page, /^Your name/);
   await fillField(page, 'Your name', 'Daughter');
   await pressButton(page, 'Back');
   await pressButton(page, 'Cancel');
@@ -62,7 +62,7 @@ test('removing a member shows the renewed invite code', async () => {
   const owner = await createOwner(server);
   await addMember(server, owner, 'Son');
   const page = await openSettings(owner);
-  await pressButton(page, 'Members and invites');
+  await pressButton(page, /^Members and invites/);
   await pressButton(page, 'Remove Son');
   await pressButton(page, 'Remove');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
@@ -78,7 +78,7 @@ test('a removed member lands in Setup with an explanation, and no open screen th
   const member = await addMember(server, owner);
   const page = await openApp({ user: member });
   for (const tabName of ['Album', 'Talk', 'Settings']) await selectTab(page, tabName);
-  await pressButton(page, 'Profile');
+  await pressButton(page, /^Profile/);
   await fillField(page, 'Their name', 'Unsaved');
 
   await owner.delete(`/families/current/members/${member.userId}`);
@@ -88,7 +88,7 @@ test('a removed member lands in Setup with an explanation, and no open screen th
 
 test('the last member is warned that leaving deletes the album', async () => {
   const page = await openSettings(await createOwner(server));
-  await pressButton(page, 'Members and invites');
+  await pressButton(page, /^Members and invites/);
   await pressButton(page, 'Leave the group');
   await expectText(page, /You are the last member, so the whole album will be deleted/);
   await getButton(page, 'Export').waitFor();

@@ -31,18 +31,20 @@ export function LinkCard({
   onPress,
   ...header
 }: CardHeaderProps & { onPress: () => void }): ReactNode {
+  const isStacked = useIsStackedLayout();
   return (
     <Pressable
       role="button"
-      aria-label={header.title}
-      accessibilityHint={header.description}
+      aria-label={[header.title, header.description].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       className="min-h-target flex-row items-center gap-1 rounded-card border border-control bg-card py-4 pl-4 pr-2 active:opacity-70"
     >
       <View className="flex-1">
         <CardHeader {...header} />
       </View>
-      <Icon name="chevron-right" color="secondary" />
+      <View className={isStacked && header.icon ? 'absolute right-2 top-6' : 'relative'}>
+        <Icon name="chevron-right" color="secondary" />
+      </View>
     </Pressable>
   );
 }

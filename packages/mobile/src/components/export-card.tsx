@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/use-announcement';
+import { useIsStackedLayout } from '../hooks/use-text-size';
 import { cancelExport, exportAlbum, useExportStore } from '../stores/export-store';
 import { Button } from './button';
 import { Card } from './card';
@@ -34,10 +35,13 @@ export function ExportCard(): ReactNode {
 function DownloadProgress({ byteCount }: { byteCount: number }): ReactNode {
   const { t } = useTranslation('settings', { keyPrefix: 'export' });
   useAnnouncement(t('downloading'));
+  const layout = useIsStackedLayout()
+    ? 'flex-col items-start gap-2'
+    : 'flex-row items-center gap-4';
   const megabytes = (byteCount / BYTES_PER_MEGABYTE).toFixed(1);
   return (
     <>
-      <View accessible className="flex-row items-center gap-4">
+      <View accessible className={layout}>
         <Spinner />
         <View className="shrink">
           <Text variant="caption" color="primary">

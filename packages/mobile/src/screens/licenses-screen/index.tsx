@@ -48,9 +48,9 @@ function LicenseDialog({ work, onClose }: { work: LicensedWork; onClose: () => v
       footer={<Button label={t('close')} variant="secondary" onPress={onClose} />}
     >
       {getLicenseTerms(work.license).map((paragraph, index) => (
-        <Text key={index} variant="caption">
-          {paragraph}
-        </Text>
+        <View key={index} tabIndex={0}>
+          <Text variant="caption">{paragraph}</Text>
+        </View>
       ))}
     </Dialog>
   );

@@ -8,7 +8,7 @@ test('every runtime dependency of the app has a licence entry', () => {
   const missingNames = Object.keys(dependencies).filter(
     (name) => !name.startsWith('@anouta/') && !listedNames.includes(name),
   );
-  expect(missingNames, 'Run `npm run check:phones -- --update`.').toEqual([]);
+  expect(missingNames, 'Run `npm run check:phones -- bundles --update`.').toEqual([]);
 });
 
 test.each([...new Set(LICENSED_WORKS.map(({ license }) => license))])(

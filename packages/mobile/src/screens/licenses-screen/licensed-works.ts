@@ -28,5 +28,5 @@ const ASSETS: LicensedWork[] = [
   },
 ];
 
-/** `npm run check:phones -- --update` rewrites libraries.json from the phone bundles. */
+/** `npm run check:phones -- bundles --update` rewrites libraries.json. */
 export const LICENSED_WORKS: LicensedWork[] = [...ASSETS, ...libraries];

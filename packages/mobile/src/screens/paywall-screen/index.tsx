@@ -1,6 +1,7 @@
 import { LIMITS } from '@anouta/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '../../components/card';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
@@ -25,9 +26,12 @@ export function PaywallScreen({ route }: RouteProps<'Paywall'>): ReactNode {
   return (
     <Screen title={t('title')} subtitle={t(`subtitle.${reason}`)} onBack={navigation.goBack}>
       {hasPlan && (
-        <Card icon="check" title={planText.name} description={planText.detail}>
-          <Text variant="caption">{t('manage')}</Text>
-        </Card>
+        // Focusable, because a page without a control cannot be scrolled from a keyboard.
+        <View tabIndex={0}>
+          <Card icon="check" title={planText.name} description={planText.detail}>
+            <Text variant="caption">{t('manage')}</Text>
+          </Card>
+        </View>
       )}
       <BenefitList />
       {!hasPlan && <CheckoutSection />}
