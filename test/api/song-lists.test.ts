@@ -121,6 +121,23 @@ describe('hummable songs', () => {
 });
 
 describe('the playlist', () => {
+  test('omits a song that shares its melody with a hidden one', async () => {
+    const member = await createOwner(server);
+    const listIds = async () => (await listItems(member)).map(({ song }) => song.id);
+    expect(await listIds()).toContain('love-me-tender');
+    await member.put('/hidden-songs/aura-lea');
+    expect(await listIds()).not.toContain('love-me-tender');
+  });
+
+  test('plays a melody that two songs share once', async () => {
+    const member = await createOwner(server, { isPremium: true });
+    await postReaction(member, { songId: 'aura-lea' });
+    const songIds = (await listItems(member)).map(({ song }) => song.id);
+    expect(songIds.filter((id) => ['aura-lea', 'love-me-tender'].includes(id))).toEqual([
+      'aura-lea',
+    ]);
+  });
+
   test("has the person's era first, then childhood songs", async () => {
     const isInEra = (await listItems(owner)).map(
       ({ song }) => song.year >= 1955 && song.year <= 1975,

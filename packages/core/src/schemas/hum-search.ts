@@ -17,7 +17,7 @@ export const candidateSchema = songSchema.omit({ id: true }).extend({
   confidence: z.number(),
   /** Signed address of a member's recording of the song, if the family keeps one. */
   recordingUrl: z.string().nullable(),
-  /** Marked "Don't suggest this song" by the family. */
+  /** The family has marked it, or a song with the same melody, "Don't suggest this song". */
   isHidden: z.boolean(),
 });
 export type Candidate = z.infer<typeof candidateSchema>;

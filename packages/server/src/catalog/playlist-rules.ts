@@ -8,10 +8,13 @@ import {
   listFamilyFavoriteIds,
   listPlayableEraSongIds,
 } from './playlist-queries';
-import { findLyrics, findSongs } from './song-queries';
+import { findSongContents, findSongs } from './song-queries';
 import type { Verse } from './tables';
 
-/** "Songs of those days". Every item plays, and a member's recording replaces the preview. */
+/**
+ * "Songs of those days". Every item plays, a member's recording replaces the preview, and a melody
+ * that several songs share has one preview in the list.
+ */
 export async function getPlaylist(
   context: ServerContext,
   member: Member,
@@ -26,26 +29,31 @@ export async function getPlaylist(
     listChildhoodSongIds(database, familyId, era.from, language),
   ]);
   const songIds = [...new Set(groups.flat())];
-  const [songs, lyrics, recordings] = await Promise.all([
+  const [songs, contents, recordings] = await Promise.all([
     findSongs(database, member, songIds),
-    findLyrics(database, songIds),
+    findSongContents(database, songIds),
     findSongRecordings(context, member, songIds),
   ]);
 
+  const listedMelodyIds = new Set<string>();
   const items = songIds.flatMap((songId): PlaylistItem[] => {
     const song = songs.get(songId);
+    const content = contents.get(songId);
     const recording = recordings.get(songId);
     const audioUrl = recording?.url ?? song?.previewUrl;
     // A song or its recording can be deleted between the queries.
-    if (!song || !audioUrl) return [];
-    const lyricLines = selectLyricLines(lyrics.get(songId) ?? [], language);
+    if (!song || !content || !audioUrl) return [];
+    if (content.melodyId) {
+      if (!recording && listedMelodyIds.has(content.melodyId)) return [];
+      listedMelodyIds.add(content.melodyId);
+    }
     return [
       {
         song,
         audioUrl,
         isRecording: recording !== undefined,
         sungBy: recording?.singer ?? null,
-        lyricLines,
+        lyricLines: selectLyricLines(content.lyrics, language),
       },
     ];
   });

@@ -45,9 +45,18 @@ export function convertToSong(row: SongRow, baseUrl: string): Song {
   };
 }
 
-/** A condition on `songs`: the family has not marked the song "Don't suggest this song". */
+/**
+ * A condition on `songs`: the family has marked neither this song nor one with the same melody
+ * "Don't suggest this song". Songs that share a melody play the same preview.
+ */
 export function isNotHidden(familyId: string): RawBuilder<boolean> {
-  return sql`songs.id not in (select song_id from hidden_songs where family_id = ${familyId})`;
+  return sql`(
+    songs.id not in (select song_id from hidden_songs where family_id = ${familyId})
+    and coalesce(songs.melody_id, '') not in (
+      select hidden.melody_id from hidden_songs join songs hidden on hidden.id = song_id
+      where hidden_songs.family_id = ${familyId} and hidden.melody_id is not null
+    )
+  )`;
 }
 
 /** The songs of `songIds` that the member may see: the catalog's, and their own family's. */
@@ -65,17 +74,17 @@ export async function findSongs(
   return new Map(rows.map((row) => [row.id, convertToSong(row, member.baseUrl)]));
 }
 
-export async function findLyrics(
+export async function findSongContents(
   database: Database,
   songIds: string[],
-): Promise<Map<string, Verse[]>> {
+): Promise<Map<string, { lyrics: Verse[]; melodyId: string | null }>> {
   if (songIds.length === 0) return new Map();
   const rows = await database
     .selectFrom('songs')
-    .select(['id', 'lyrics'])
+    .select(['id', 'lyrics', 'melodyId'])
     .where('id', 'in', songIds)
     .execute();
-  return new Map(rows.map(({ id, lyrics }) => [id, lyrics]));
+  return new Map(rows.map(({ id, ...content }) => [id, content]));
 }
 
 export function getSongCredits(database: Database, songId: string): Promise<SongCredits> {

@@ -1,7 +1,6 @@
 import type { Candidate } from '@anouta/core';
 import type { MelodyCandidate } from '@anouta/melody';
 import type { Member } from '../accounts/caller';
-import { listHiddenSongIds } from '../album/hidden-song-queries';
 import type { ServerContext } from '../context';
 import { findSongRecordings } from '../takes/recording-rules';
 import { listTuneSongs } from '../takes/tune-queries';
@@ -21,19 +20,15 @@ export async function listCandidates(
   const selected = selectSongCandidates(tunes, (id) =>
     tuneSongs.filter(({ tuneId }) => tuneId === id).map(({ song }) => song),
   );
-  const [recordings, hiddenSongIds] = await Promise.all([
-    findSongRecordings(
-      context,
-      member,
-      selected.map(({ song }) => song.id),
-    ),
-    listHiddenSongIds(context.database, member.familyId),
-  ]);
+  const recordings = await findSongRecordings(
+    context,
+    member,
+    selected.map(({ song }) => song.id),
+  );
   return selected.map(({ song: { id: songId, ...song }, confidence }) => ({
     ...song,
     songId,
     confidence,
     recordingUrl: recordings.get(songId)?.url ?? null,
-    isHidden: hiddenSongIds.includes(songId),
   }));
 }

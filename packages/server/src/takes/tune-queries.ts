@@ -2,7 +2,7 @@ import type { Song } from '@anouta/core';
 import type { Melody } from '@anouta/melody';
 import { sql } from 'kysely';
 import type { Member } from '../accounts/caller';
-import { convertToSong, SONG_COLUMNS } from '../catalog/song-queries';
+import { convertToSong, isNotHidden, SONG_COLUMNS } from '../catalog/song-queries';
 import type { Database } from '../database/connection';
 
 /** No melody id holds a colon. */
@@ -41,13 +41,13 @@ export async function listTuneSongs(
   database: Database,
   member: Member,
   tuneIds: string[],
-): Promise<{ tuneId: string; song: Song }[]> {
+): Promise<{ tuneId: string; song: Song & { isHidden: boolean } }[]> {
   const taughtSongIds = tuneIds
     .filter((id) => id.startsWith(TAUGHT_TUNE_PREFIX))
     .map((id) => id.slice(TAUGHT_TUNE_PREFIX.length));
   const rows = await database
     .selectFrom('songs')
-    .select([...SONG_COLUMNS, TUNE_ID.as('tuneId')])
+    .select([...SONG_COLUMNS, TUNE_ID.as('tuneId'), isNotHidden(member.familyId).as('isShown')])
     .where(sql<boolean>`melody_id = any(${tuneIds}) or id = any(${taughtSongIds})`)
     .orderBy(
       sql`exists (select from takes where takes.family_id = ${member.familyId} and takes.song_id = songs.id)`,
@@ -56,5 +56,8 @@ export async function listTuneSongs(
     .orderBy('popularityRank')
     .orderBy('id')
     .execute();
-  return rows.map((row) => ({ tuneId: row.tuneId, song: convertToSong(row, member.baseUrl) }));
+  return rows.map((row) => ({
+    tuneId: row.tuneId,
+    song: { ...convertToSong(row, member.baseUrl), isHidden: !row.isShown },
+  }));
 }
