@@ -19,7 +19,7 @@ const clipFiles: ClipFileService = {
 
 /** expo-notifications cannot show a local notification in a browser. */
 const push: PushService = {
-  register: async () => console.info('[push] registered'),
+  register: async ({ canPrompt }) => console.info(`[push] registered, canPrompt: ${canPrompt}`),
   onMessage: async ({ title, body }) => console.info(`[push] ${title}: ${body}`),
 };
 

@@ -1,7 +1,9 @@
 import { LIMITS, noteSchema, type Reaction, type Song } from '@anouta/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useTextLimit } from '../../hooks/use-text-limit';
+import { useIsStackedLayout } from '../../hooks/use-text-size';
 import { changeReactionNote } from '../../stores/reaction-actions';
 import { Button } from '../button';
 import { Dialog } from '../dialog';
@@ -15,6 +17,7 @@ interface NoteDialogProps {
 
 export function NoteDialog({ reaction, song, onClose }: NoteDialogProps): ReactNode {
   const { t } = useTranslation(['jot', 'common']);
+  const isStacked = useIsStackedLayout();
   const savedText = reaction.note ?? '';
   const [text, setText] = useState(savedText);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -39,8 +42,31 @@ export function NoteDialog({ reaction, song, onClose }: NoteDialogProps): ReactN
       </Dialog>
     );
   }
+
+  const buttons = (
+    <View className={isStacked ? 'gap-4' : 'flex-row gap-2'}>
+      <Button
+        label={t('common:cancel')}
+        variant="secondary"
+        onPress={requestClose}
+        className="shrink grow"
+      />
+      <Button
+        label={t('common:save')}
+        isDisabled={!noteSchema.safeParse(text).success}
+        onPress={saveNote}
+        className="shrink grow"
+      />
+    </View>
+  );
+  // In the footer the buttons stay above the keyboard. Stacked, they would leave the field no room.
   return (
-    <Dialog isVisible title={t(`reactions.${reaction.type}`)} onClose={requestClose}>
+    <Dialog
+      isVisible
+      title={t(`reactions.${reaction.type}`)}
+      onClose={requestClose}
+      footer={!isStacked && buttons}
+    >
       <TextField
         label={t('note.label')}
         placeholder={t('note.placeholder')}
@@ -52,12 +78,7 @@ export function NoteDialog({ reaction, song, onClose }: NoteDialogProps): ReactN
         autoFocus
         className="h-32"
       />
-      <Button
-        label={t('common:save')}
-        isDisabled={!noteSchema.safeParse(text).success}
-        onPress={saveNote}
-      />
-      <Button label={t('common:cancel')} variant="secondary" onPress={requestClose} />
+      {isStacked && buttons}
     </Dialog>
   );
 }

@@ -37,8 +37,10 @@ function SongPage({ song, isHidden }: { song: Song; isHidden: boolean }): ReactN
       <PlayerSection song={song} />
       <KeepHumPrompt songId={song.id} />
       <JotSection song={song} jot={jot} />
+      {/* Without a preview, a family's recording is the only way to hear the song. */}
+      {song.previewUrl === null && <TakesSection song={song} />}
       <CardSection song={song} />
-      <TakesSection song={song} />
+      {song.previewUrl !== null && <TakesSection song={song} />}
       <LyricsAndCredits songId={song.id} />
       <OptionsSection song={song} />
     </Screen>
