@@ -2,7 +2,7 @@ import { LIMITS, type SongMatch, type SongMatchList } from '@anouta/core';
 import type { Member } from '../accounts/caller';
 import { listSearchableFamilySongs } from '../catalog/index-queries';
 import type { LiveCatalog } from '../catalog/live-catalog';
-import { findLyrics, findSongs } from '../catalog/song-queries';
+import { findSongContents, findSongs } from '../catalog/song-queries';
 import type { ServerContext } from '../context';
 import { insertSearchEvent } from './event-queries';
 import { matchSongs } from './text/match-songs';
@@ -23,9 +23,9 @@ export async function searchByText(
   const matches = matchSongs([familySongs, catalogSongs], query);
   const songIds = [...matches.keys()];
 
-  const [songs, lyrics] = await Promise.all([
+  const [songs, contents] = await Promise.all([
     findSongs(database, member, songIds),
-    findLyrics(
+    findSongContents(
       database,
       songIds.filter((songId) => matches.get(songId) === 'lyrics'),
     ),
@@ -45,7 +45,10 @@ export async function searchByText(
       return [
         {
           ...song,
-          matchedLyric: findMatchedLyric(lyrics.get(songId) ?? [], [...typed, ...inferred]),
+          matchedLyric: findMatchedLyric(contents.get(songId)?.lyrics ?? [], [
+            ...typed,
+            ...inferred,
+          ]),
         },
       ];
     }),
