@@ -1,13 +1,14 @@
 import { LIMITS, type PitchLine } from '@anouta/core';
 import type { MelodyIndex } from './indexing/melody-index';
-import { getProbabilities } from './match/confidence';
+import { getCalibratedCosts } from './match/confidence';
 import { findMatches, getTuneId } from './match/find-matches';
 import { buildQuery, segmentHum } from './match/query';
-import { MIN_MATCH_PERCENT } from './tunables';
+import { clamp, getSoftmin, getSum } from './statistics';
+import { CONFIDENCE } from './tunables';
 
 export interface MelodyCandidate {
   id: string;
-  /** Probability in percent, a whole number, that this is the hummed tune. */
+  /** Probability that this is the hummed tune, as a whole percentage from 1 to 99. */
   confidence: number;
 }
 
@@ -15,10 +16,13 @@ export interface MelodyCandidate {
 export function rankMelodies(pitchLine: PitchLine, indexes: MelodyIndex[]): MelodyCandidate[] {
   const query = buildQuery(segmentHum(pitchLine));
   const matches = findMatches(query, indexes);
-  const probabilities = getProbabilities(query, matches);
-  const candidates = matches.slice(0, LIMITS.maxCandidates).map((match, rank) => ({
-    id: getTuneId(match),
-    confidence: Math.round(100 * probabilities[rank]),
+  const costs = matches.map(({ cost }) => cost);
+  const probabilities = getSoftmin(getCalibratedCosts(query, costs))
+    .slice(0, Math.min(matches.length, LIMITS.maxCandidates))
+    .filter((probability) => probability >= CONFIDENCE.minCandidateProbability);
+  if (getSum(probabilities) < CONFIDENCE.minMatchProbability) return [];
+  return probabilities.map((probability, rank) => ({
+    id: getTuneId(matches[rank]),
+    confidence: clamp(Math.round(100 * probability), 1, 99),
   }));
-  return candidates[0]?.confidence >= MIN_MATCH_PERCENT ? candidates : [];
 }

@@ -33,3 +33,11 @@ export function getPrefixSums(values: ArrayLike<number>): Float64Array {
   for (let index = 0; index < values.length; index++) sums[index + 1] = sums[index] + values[index];
   return sums;
 }
+
+/** Turns costs, which are negative log odds, into probabilities that sum to 1. */
+export function getSoftmin(costs: number[]): number[] {
+  const minCost = Math.min(...costs);
+  const odds = costs.map((cost) => Math.exp(minCost - cost));
+  const total = getSum(odds);
+  return odds.map((value) => value / total);
+}

@@ -31,8 +31,8 @@ export const PITCH_TRACKING = {
   /** The quantile of a clip's frames that counts as its loud level. */
   loudQuantile: 0.85,
   /** Salience, relative to the clip's loud frames, at which voiced and unvoiced are equally likely. */
-  voicingSalience: 0.2,
-  voicingChangeCost: 1.5,
+  voicingSalience: 0.18,
+  voicingChangeCost: 1.1,
   jumpCostPerSemitone: 0.4,
   maxJumpCost: 4,
   /** Distance from the clip's median pitch beyond which a candidate is penalised. */
@@ -40,12 +40,12 @@ export const PITCH_TRACKING = {
   outOfRangeCostPerSemitone: 0.15,
   /** Level, relative to the frames on both sides, below which a frame is a gap between notes. */
   dipLevelRatio: 0.62,
-  dipRadiusFrames: 5,
+  dipRadiusFrames: 6,
   /** Quantile, over the loud frames, of the power outside the voice's harmonics: the background. */
-  backgroundQuantile: 0.6,
+  backgroundQuantile: 0.85,
   /** A run of frames is the background's if its peak power is below both of these multiples. */
-  maxRunToBackground: 20,
-  maxRunToVoice: 0.15,
+  maxRunToBackground: 6,
+  maxRunToVoice: 0.25,
 };
 
 export const TREMOR = {
@@ -72,8 +72,14 @@ export const SEGMENTATION = {
 };
 
 export const TUNE_DETECTION = {
-  minSteadySeconds: { hum: 0.8, take: 1.5 },
+  /** Steady time from which a segment counts as a note. */
+  minNoteSeconds: 0.08,
+  minNoteCount: { hum: 4, take: 7 },
+  minSteadySeconds: { hum: 0.8, take: 1.8 },
   minRangeSemitones: 1.5,
+  /** Speech holds its pitches for less than this on average, plus the second for a falling line. */
+  minHeldSeconds: 0.11,
+  heldSecondsPerFall: 0.2,
 };
 
 export const INDEXING = {
@@ -83,12 +89,14 @@ export const INDEXING = {
   maxOnsetIntervalRatio: 5,
   /** Preceding onset interval, as a multiple of the median, that makes a note a sure phrase start. */
   phraseIntervalRatio: 8,
+  /** Notes of a score's opening that are appended, for a hum that runs into the next verse. */
+  nextVerseNoteCount: 16,
   /** Successive notes closer than this are one step of an outline. */
   samePitchSemitones: 0.55,
   /** The length that an outline's longest steps approach. */
-  maxStepSeconds: 1,
+  maxStepSeconds: 0.9,
   /** Preceding step length, as a multiple of the mean, from which a step starts a phrase. */
-  phraseStepRatio: 1.5,
+  phraseStepRatio: 1.7,
   /** Steps from the start of an outline that count as its opening. */
   openingStepCount: 3,
   /** One k-d tree each. The smaller trees give likely starting points a shortlist of their own. */
@@ -112,13 +120,13 @@ export const INDEXING = {
 export const SHORTLIST = {
   referenceNoteCount: 400_000,
   /** Vectors compared in each tree, over all of a query's windows. */
-  comparisonsPerTree: 30_000,
-  neighboursPerTree: 1_000,
+  comparisonsPerTree: 40_000,
+  neighboursPerTree: 1_100,
   placementCount: 1_500,
   /** Lower bound of the factor that scales the three counts above. */
   minEffort: 0.1,
   /** Steps in a query window, as a multiple of those in the indexed windows. */
-  minStepRatio: 0.7,
+  minStepRatio: 0.75,
   maxStepRatio: 2,
   /** Votes for placements within this many steps are added up. */
   bucketSteps: 4,
@@ -127,33 +135,36 @@ export const SHORTLIST = {
   /** Added to squared distances, in vector units, so that an exact match has a finite vote. */
   distanceFloor: 30,
   /** Fraction of a vote that is lost far from the written tempo. */
-  offTempoVoteLoss: 0.7,
+  offTempoVoteLoss: 0.8,
   openingVoteFactor: 2,
   openingToleranceSeconds: 0.4,
 };
 
 export const ALIGNMENT = {
-  /** Cost above a row's best at which a path is dropped: for the shortlist, and for finalists. */
-  narrowBeam: 4,
-  wideBeam: 9,
-  /** Uncertainty of a placement's start: fixed, and for each second before its anchor. */
-  startSlackSeconds: 0.6,
+  /**
+   * `beam` is the cost above a row's best at which a path is dropped. `startSlackSeconds` is how far
+   * from the placement a path may start: finalists try every occurrence of their phrase.
+   */
+  quickSearch: { beam: 3.5, startSlackSeconds: 0.6 },
+  wideSearch: { beam: 8, startSlackSeconds: Infinity },
+  /** Further slack for each second between the start and the placement's anchor. */
   startSlackRatio: 0.25,
-  /** The placements with the most votes get the wide beam at once, which lets them jump. */
-  wideBeamPlacementCount: 8,
+  /** The placements with the most votes get the wide search at once, which lets them jump. */
+  widePlacementCount: 5,
   /** The shortlist is aligned in rounds, until one tune is cheaper than all others by `lead`. */
   rounds: [
     { fraction: 0.07, lead: 8 },
     { fraction: 0.25, lead: 5 },
     { fraction: 1, lead: 0 },
   ],
-  finalistCount: 30,
-  finalistsPerTune: 3,
+  finalistCount: 20,
+  finalistsPerTune: 2,
   /** A jump to another phrase of the melody, and the pause that it needs. */
-  jumpCost: 5,
+  jumpCost: 4,
   minJumpPauseSeconds: 0.2,
-  /** Tempo ratio, in doublings, at which half of `offTempoCost` applies. */
-  offTempoDoublings: 0.6,
+  /** Tempo ratio, in doublings, at which half of `offTempoCost` applies. Older singers slow down. */
+  fastTempoDoublings: 0.6,
+  slowTempoDoublings: 0.9,
   /** Not fitted: the measured scores state a singable tempo more reliably than imports do. */
   offTempoCost: 3,
   /**
@@ -161,7 +172,7 @@ export const ALIGNMENT = {
    * Not fitted: nearly all measured singers start on a phrase, so a fit makes that a requirement.
    */
   laterStartCost: 0.5,
-  midPhraseCost: 3.5,
+  midPhraseCost: 4.5,
   lateStartCost: 0.3,
   /** Bounds of the ratio of sung to written intervals. */
   minIntervalScale: 0.55,
@@ -230,11 +241,19 @@ export const WEIGHTS = {
 
 /** Fitted by `bench/recognition/fit-weights.ts`. See `match/confidence.ts`. */
 export const CONFIDENCE_WEIGHTS = {
-  logOddsPerCost: 0.9,
-  absentPerWeight: 1.2,
-  absentPerSegment: 0.6,
-  absentConstant: -2,
+  logOddsPerCost: 0.85,
+  /** The absent tune's cost: a factor on the runners-up's, a cost for unsteadiness, less a lead. */
+  absentRivalFactor: 0.74,
+  absentUnsteadinessCost: 0.22,
+  absentLead: 0.3,
 };
 
-/** Below this confidence in the best candidate, the answer is no match. */
-export const MIN_MATCH_PERCENT = 8;
+export const CONFIDENCE = {
+  /** The runners-up whose mean cost stands for a chance match. */
+  rivalCount: 4,
+  /** Caps a runner-up's cost, and stands in for those that a tiny catalog lacks. */
+  maxRivalCostPerWeight: 4,
+  /** The answer is no match if the candidates together are less likely than this. */
+  minMatchProbability: 0.1,
+  minCandidateProbability: 0.0005,
+};

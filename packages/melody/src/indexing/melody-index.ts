@@ -1,6 +1,6 @@
 import type { PitchLine } from '@anouta/core';
 import { getSteadiedPitches, segmentPitches } from '../notes/segment-pitches';
-import type { Note } from '../score';
+import { getEndSeconds, type Note } from '../score';
 import { clamp, getMedian, getPrefixSums } from '../statistics';
 import { INDEXING, SEGMENTATION } from '../tunables';
 import type { Contour } from './contour';
@@ -31,8 +31,17 @@ export interface MelodyIndex extends Contour {
 
 const MIN_ONSET_INTERVAL_SECONDS = 0.01;
 
+function appendNextVerse(notes: Note[]): Note[] {
+  if (notes.length === 0) return notes;
+  const verseSeconds = getEndSeconds(notes[notes.length - 1]) - notes[0].startSeconds;
+  const opening = notes.slice(0, INDEXING.nextVerseNoteCount);
+  return notes.concat(
+    opening.map((note) => ({ ...note, startSeconds: note.startSeconds + verseSeconds })),
+  );
+}
+
 function getNotes(melody: Melody): Note[] {
-  if ('notes' in melody) return melody.notes;
+  if ('notes' in melody) return appendNextVerse(melody.notes);
   return segmentPitches(getSteadiedPitches(melody.pitchLine), SEGMENTATION.takeSplitError);
 }
 
@@ -53,7 +62,9 @@ function shareOutline({ pitches, starts, notes, stepOffsets }: Outline): Outline
   };
 }
 
-export function buildMelodyIndex(melodies: Melody[]): MelodyIndex {
+export function buildMelodyIndex(unsortedMelodies: Melody[]): MelodyIndex {
+  // The shortlist is approximate, so it would otherwise depend on the caller's order.
+  const melodies = unsortedMelodies.toSorted((a, b) => Number(a.id > b.id) - Number(a.id < b.id));
   const noteLists = melodies.map(getNotes);
   const noteOffsets = copyToSharedArray(
     Int32Array,

@@ -6,6 +6,11 @@ import { extendByMergedNotes, extendByOneNote, type PathSearch } from './path-st
 import type { AlignedSpan, Alignment, Placement } from './placement';
 import type { Query } from './query';
 
+export interface SearchWidth {
+  beam: number;
+  startSlackSeconds: number;
+}
+
 /** This many segments may be stray sounds even when the placement's anchor is the first. */
 const MAX_STRAY_SEGMENTS = 2;
 
@@ -19,14 +24,16 @@ function getSkipCost({ index, melody }: Placement, note: number): number {
 }
 
 /** Starts a path at each segment up to the anchor, on the notes near where the placement puts it. */
-function startPaths({ query, placement, minNote, maxNote }: PathSearch): void {
+function startPaths(
+  { query, placement, minNote, maxNote }: PathSearch,
+  slackSeconds: number,
+): void {
   const { index, melody, anchorNote, anchorSeconds, timeScale, keyOffset } = placement;
   for (let segment = 0; segment < query.pitches.length; segment++) {
     const leadSeconds = anchorSeconds - query.starts[segment];
     if (leadSeconds < 0 && segment > MAX_STRAY_SEGMENTS) return;
     const seconds = index.starts[anchorNote] - leadSeconds / timeScale;
-    const slack =
-      (ALIGNMENT.startSlackSeconds + ALIGNMENT.startSlackRatio * Math.abs(leadSeconds)) / timeScale;
+    const slack = (slackSeconds + ALIGNMENT.startSlackRatio * Math.abs(leadSeconds)) / timeScale;
     const firstNote = findFloorIndex(index.starts, seconds - slack, minNote, maxNote);
     for (let note = firstNote; note < maxNote && index.starts[note] <= seconds + slack; note++) {
       const cost =
@@ -69,14 +76,18 @@ function traceSpans(lastCell: number, minNote: number): AlignedSpan[] {
 }
 
 /** Aligns the hum's segments to the notes around `placement`, by beam search. */
-export function alignQuery(query: Query, placement: Placement, beam: number): Alignment {
+export function alignQuery(
+  query: Query,
+  placement: Placement,
+  { beam, startSlackSeconds }: SearchWidth,
+): Alignment {
   const { index, melody, anchorNote } = placement;
   const minNote = Math.max(index.noteOffsets[melody], anchorNote - COLUMN_COUNT / 2);
   const maxNote = Math.min(index.noteOffsets[melody + 1], minNote + COLUMN_COUNT - 1);
   const search = { grid, query, placement, minNote, maxNote };
   const segmentCount = query.pitches.length;
   grid.reset(segmentCount + 1, beam);
-  startPaths(search);
+  startPaths(search, startSlackSeconds);
 
   let bestCost = Infinity;
   let bestCell = NO_CELL;

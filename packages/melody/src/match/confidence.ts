@@ -1,14 +1,29 @@
-import { getSum } from '../statistics';
-import { CONFIDENCE_WEIGHTS as WEIGHTS } from '../tunables';
-import type { Alignment } from './placement';
+import { getMean, getSum } from '../statistics';
+import { CONFIDENCE, CONFIDENCE_WEIGHTS } from '../tunables';
 import type { Query } from './query';
 
-/** Returns the probability that each match is the hummed tune. The rest is that it is absent. */
-export function getProbabilities(query: Query, matches: Alignment[]): number[] {
-  const absentCost =
-    WEIGHTS.absentConstant +
-    WEIGHTS.absentPerWeight * getSum(query.weights) +
-    WEIGHTS.absentPerSegment * query.weights.length;
-  const odds = matches.map(({ cost }) => Math.exp(WEIGHTS.logOddsPerCost * (absentCost - cost)));
-  return odds.map((value) => value / (1 + getSum(odds)));
+/**
+ * Returns the cost that a match must beat to be likelier than the tune being absent. The runners-up
+ * show what chance achieves for this hum in a catalog of this size, and a hum of many unsteady
+ * segments costs more even against the right tune.
+ */
+function getAbsentCost(query: Query, costs: number[]): number {
+  const totalWeight = getSum(query.weights);
+  const maxCost = CONFIDENCE.maxRivalCostPerWeight * totalWeight;
+  const sortedCosts = costs.toSorted((a, b) => a - b);
+  const rivalCosts = Array.from({ length: CONFIDENCE.rivalCount }, (_, rival) =>
+    Math.min(maxCost, sortedCosts[rival + 1] ?? Infinity),
+  );
+  return (
+    CONFIDENCE_WEIGHTS.absentRivalFactor * getMean(rivalCosts) +
+    CONFIDENCE_WEIGHTS.absentUnsteadinessCost * (query.weights.length - totalWeight) -
+    CONFIDENCE_WEIGHTS.absentLead
+  );
+}
+
+/** Returns the negative log odds of each match, and last that of the tune being absent. */
+export function getCalibratedCosts(query: Query, costs: number[]): number[] {
+  return [...costs, getAbsentCost(query, costs)].map(
+    (cost) => CONFIDENCE_WEIGHTS.logOddsPerCost * cost,
+  );
 }

@@ -69,7 +69,8 @@ export function getStartCost(index: MelodyIndex, melody: number, note: number): 
 
 /** Rises from 0 at the written tempo towards 1, so that no tempo is ruled out. */
 export function getTempoDeviation(timeScale: number): number {
-  return saturate(Math.log2(timeScale), ALIGNMENT.offTempoDoublings);
+  const halfDoublings = timeScale > 1 ? ALIGNMENT.slowTempoDoublings : ALIGNMENT.fastTempoDoublings;
+  return saturate(Math.log2(timeScale), halfDoublings);
 }
 
 /** Returns the part of an alignment's cost that does not depend on its path. */

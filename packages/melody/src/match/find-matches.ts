@@ -24,13 +24,13 @@ function selectCheapest(alignments: Alignment[], countPerTune: number): Alignmen
 }
 
 function alignUntilDecided(query: Query, placementLists: Placement[][]): Alignment[] {
-  const { narrowBeam, wideBeam, wideBeamPlacementCount } = ALIGNMENT;
+  const { quickSearch, wideSearch, widePlacementCount } = ALIGNMENT;
   const alignmentLists = placementLists.map((): Alignment[] => []);
   for (const { fraction, lead } of ALIGNMENT.rounds) {
     placementLists.forEach((placements, list) => {
       for (let rank = alignmentLists[list].length; rank < fraction * placements.length; rank++) {
-        const beam = rank < wideBeamPlacementCount ? wideBeam : narrowBeam;
-        alignmentLists[list].push(alignQuery(query, placements[rank], beam));
+        const width = rank < widePlacementCount ? wideSearch : quickSearch;
+        alignmentLists[list].push(alignQuery(query, placements[rank], width));
       }
     });
     const [best, runnerUp] = selectCheapest(alignmentLists.flat(), 1);
@@ -46,10 +46,10 @@ export function matchPlacements(query: Query, placementLists: Placement[][]): Al
 
 /** Refits and realigns the cheapest alignments. Returns one for each tune, best first. */
 export function refineAlignments(query: Query, alignments: Alignment[]): Alignment[] {
-  const { wideBeam, finalistCount, finalistsPerTune } = ALIGNMENT;
+  const { wideSearch, finalistCount, finalistsPerTune } = ALIGNMENT;
   const finalists = selectCheapest(alignments, finalistsPerTune)
     .slice(0, finalistCount)
-    .map((alignment) => alignQuery(query, refitPlacement(query, alignment), wideBeam));
+    .map((alignment) => alignQuery(query, refitPlacement(query, alignment), wideSearch));
   return selectCheapest(finalists, 1);
 }
 
