@@ -28,6 +28,9 @@ export const PITCH_TRACKING = {
   maxCandidatesPerFrame: 5,
   /** Harmonic `n` counts `n ** -harmonicDecayExponent`. */
   harmonicDecayExponent: 0.5,
+  /** Salience left to a candidate without odd harmonics, and how fast they restore the rest. */
+  evenOnlyFactor: 0.25,
+  oddHarmonicGain: 4,
   /** The quantile of a clip's frames that counts as its loud level. */
   loudQuantile: 0.85,
   /** Salience, relative to the clip's loud frames, at which voiced and unvoiced are equally likely. */
@@ -36,8 +39,8 @@ export const PITCH_TRACKING = {
   jumpCostPerSemitone: 0.4,
   maxJumpCost: 4,
   /** Distance from the clip's median pitch beyond which a candidate is penalised. */
-  voiceRangeSemitones: 8,
-  outOfRangeCostPerSemitone: 0.15,
+  voiceRangeSemitones: 9,
+  outOfRangeCostPerSemitone: 0.12,
   /** Level, relative to the frames on both sides, below which a frame is a gap between notes. */
   dipLevelRatio: 0.62,
   dipRadiusFrames: 6,

@@ -30,11 +30,18 @@ const HARMONIC_KERNEL = Float64Array.from(
 
 function computeSalience(peaks: SpectralPeak[], fundamentalHz: number): number {
   let salience = 0;
+  let oddSalience = 0;
   for (const { frequencyHz, weight } of peaks) {
-    const step = Math.floor((frequencyHz / fundamentalHz) * KERNEL_STEPS_PER_HARMONIC);
-    if (step < HARMONIC_KERNEL.length) salience += weight * HARMONIC_KERNEL[step];
+    const ratio = frequencyHz / fundamentalHz;
+    const step = Math.floor(ratio * KERNEL_STEPS_PER_HARMONIC);
+    if (step >= HARMONIC_KERNEL.length) continue;
+    const evidence = weight * HARMONIC_KERNEL[step];
+    salience += evidence;
+    if (evidence > 0 && Math.round(ratio) % 2 === 1) oddSalience += evidence;
   }
-  return salience;
+  // A fundamental with even harmonics alone is the octave below the real one.
+  const { evenOnlyFactor, oddHarmonicGain } = PITCH_TRACKING;
+  return Math.min(salience, evenOnlyFactor * salience + oddHarmonicGain * oddSalience);
 }
 
 export function isHarmonic({ frequencyHz }: SpectralPeak, fundamentalHz: number): boolean {
