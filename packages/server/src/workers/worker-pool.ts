@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import pTimeout from 'p-timeout';
 import { Piscina } from 'piscina';
 
 const IDLE_TIMEOUT_MS = 60_000;
@@ -11,7 +13,10 @@ export interface WorkerPoolOptions {
   /** Threads above this number start on demand and end when idle. */
   minThreads: number;
   maxThreads: number;
-  /** Counts from submission. A task that is still running then loses its thread. */
+  /**
+   * For the caller it counts from submission. For the thread it counts from the task's start, so
+   * that a task which waited in the queue does not terminate a healthy or starting thread.
+   */
   timeoutMs: number;
   /** Receives the errors of threads that had no task. */
   onError: (error: unknown) => void;
@@ -44,9 +49,27 @@ export function createWorkerPool<Tasks extends TaskModule>({
     stricterFIFO: true,
   });
   pool.on('error', onError);
+  const startListeners = new Map<string, () => void>();
+  pool.on('message', ({ startedTaskId }) => startListeners.get(startedTaskId)?.());
+
+  async function runWithThreadTimeout<Result>(task: object): Promise<Result> {
+    const taskId = randomUUID();
+    const controller = new AbortController();
+    let timer: NodeJS.Timeout | undefined;
+    startListeners.set(taskId, () => (timer = setTimeout(() => controller.abort(), timeoutMs)));
+    try {
+      return await pool.run({ ...task, taskId }, { signal: controller.signal });
+    } finally {
+      startListeners.delete(taskId);
+      clearTimeout(timer);
+    }
+  }
+
   return {
-    runTask: (name, ...parameters) =>
-      pool.run({ name, parameters }, { signal: AbortSignal.timeout(timeoutMs) }),
+    runTask(name, ...parameters) {
+      const task = { name, parameters, deadlineMs: Date.now() + timeoutMs };
+      return pTimeout(runWithThreadTimeout(task), { milliseconds: timeoutMs });
+    },
     stop: () => pool.destroy(),
   };
 }
