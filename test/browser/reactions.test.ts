@@ -126,7 +126,7 @@ test("the history lets a member delete their own reaction, and nobody else's", a
   const { owner, page } = await openSongAsOwner();
   await postReaction(owner, { type: 'calm' });
   await postReaction(await addMember(server, owner, 'Kenichi'));
-  await pressButton(page, 'Reaction history');
+  await pressButton(page, /^Reaction history/);
   await expectText(page, 'Kenichi');
 
   await getButton(page, 'Delete this reaction').click();

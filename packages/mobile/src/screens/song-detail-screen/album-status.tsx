@@ -31,7 +31,6 @@ export function AlbumStatus({ song }: { song: Song }): ReactNode {
     <>
       <Pressable
         role="button"
-        aria-label={t('songHistory:title')}
         onPress={() => navigation.navigate('SongHistory', { song })}
         className="min-h-target flex-row items-center gap-1 rounded-card border border-control bg-card py-3 pl-4 pr-2 active:opacity-70"
       >

@@ -1,5 +1,5 @@
 import type { Song } from '@anouta/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
@@ -37,12 +37,21 @@ function SongPage({ song, isHidden }: { song: Song; isHidden: boolean }): ReactN
       <PlayerSection song={song} />
       <KeepHumPrompt songId={song.id} />
       <JotSection song={song} jot={jot} />
+      <LowerSections song={song} />
+    </Screen>
+  );
+}
+
+/** Memoised, so that a tap in Jot does not render these again. */
+const LowerSections = memo(function LowerSections({ song }: { song: Song }): ReactNode {
+  return (
+    <>
       {/* Without a preview, a family's recording is the only way to hear the song. */}
       {song.previewUrl === null && <TakesSection song={song} />}
       <CardSection song={song} />
       {song.previewUrl !== null && <TakesSection song={song} />}
       <LyricsAndCredits songId={song.id} />
       <OptionsSection song={song} />
-    </Screen>
+    </>
   );
-}
+});

@@ -1,5 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { PersistStorage, StorageValue } from 'zustand/middleware';
-import { shallow } from 'zustand/shallow';
 import { logError } from '../errors/log-error';
 import { readChunkedText, writeChunkedText } from './chunked-storage';
 
@@ -17,9 +17,8 @@ export function createStateStorage<State>(): StateStorage<State> {
 
   async function writeLatestValue(key: string): Promise<void> {
     const value = latestValue;
-    if (value?.version === storedValue?.version && shallow(value?.state, storedValue?.state))
-      return;
-    await writeChunkedText(key, JSON.stringify(value));
+    const isUnchanged = replaceEqualDeep(storedValue, value) === storedValue;
+    if (!isUnchanged) await writeChunkedText(key, JSON.stringify(value));
     storedValue = value;
   }
 
