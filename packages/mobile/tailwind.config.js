@@ -9,15 +9,6 @@ function formatPixels(value) {
   return `${value}px`;
 }
 
-const fontSize = Object.fromEntries(
-  Object.entries(theme.FONT_SIZES).flatMap(([variant, sizes]) =>
-    ['large', 'xlarge'].map((scale) => [
-      `${variant}-${scale}`,
-      [formatPixels(sizes[scale]), formatPixels(theme.getLineHeight(variant, sizes[scale]))],
-    ]),
-  ),
-);
-
 // NativeWind's rem is 14 px on phones, so Tailwind's 4 px scale is restated in px.
 const spacing = Object.fromEntries(
   Array.from({ length: 129 }, (_, index) => [index / 2, formatPixels(index * 2)]),
@@ -28,12 +19,9 @@ module.exports = {
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // useTextSize composes these class names at run time.
-  safelist: Object.keys(fontSize).map((name) => `text-${name}`),
   theme: {
     colors: { ...theme.COLORS, transparent: 'transparent' },
     fontFamily: theme.FONT_FAMILIES,
-    fontSize,
     spacing: { ...spacing, px: '1px', ...mapValues(theme.SIZES, formatPixels) },
     borderRadius: mapValues(theme.RADII, formatPixels),
   },

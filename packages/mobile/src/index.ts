@@ -8,4 +8,4 @@ export { deviceServices } from './services/device-services';
 export type { PushService } from './services/push/push-service';
 export type { ClipFileService } from './services/audio/clip-files';
 export type { SharingService } from './services/sharing/sharing-service';
-export { FONT_SIZES, getLineHeight } from './theme';
+export { setTextScale } from './stores/preferences-store';

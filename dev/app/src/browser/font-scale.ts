@@ -1,25 +1,27 @@
-import { textScaleSchema } from '@anouta/core';
-import { FONT_SIZES, getLineHeight } from '@anouta/mobile';
+import type { TextScale } from '@anouta/core';
+import { setTextScale } from '@anouta/mobile';
 import { Dimensions } from 'react-native';
 
+interface TextSize {
+  textScale: TextScale;
+  fontScale: number;
+}
+
 /**
- * Does what a phone does with its text size setting: reports `fontScale` through Dimensions, and
- * multiplies each font size by it, up to the text's `maxFontSizeMultiplier`.
+ * Reports a system font scale through Dimensions, as a phone does. `window.setTextSize` changes
+ * it, and the app's own text size, while the app runs.
  */
-export function emulateFontScale(fontScale: number): void {
-  Dimensions.get('window').fontScale = fontScale;
+export function emulateFontScale(initialFontScale: number): void {
+  let currentFontScale = initialFontScale;
+  Dimensions.get('window').fontScale = currentFontScale;
   Dimensions.addEventListener('change', (dimensions) => {
-    dimensions.window.fontScale = fontScale;
+    dimensions.window.fontScale = currentFontScale;
   });
 
-  const styleSheet = new CSSStyleSheet();
-  for (const [variant, sizes] of Object.entries(FONT_SIZES)) {
-    for (const textScale of textScaleSchema.options) {
-      const size = Math.min(sizes[textScale] * fontScale, sizes.max);
-      styleSheet.insertRule(
-        `.text-${variant}-${textScale} { font-size: ${size}px; line-height: ${getLineHeight(variant, size)}px }`,
-      );
-    }
+  function setTextSize({ textScale, fontScale }: TextSize): void {
+    currentFontScale = fontScale;
+    setTextScale(textScale);
+    window.visualViewport?.dispatchEvent(new Event('resize'));
   }
-  document.adoptedStyleSheets.push(styleSheet);
+  Object.assign(window, { setTextSize });
 }

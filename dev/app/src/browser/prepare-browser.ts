@@ -20,12 +20,11 @@ export function prepareBrowser(defaultApiUrl: string): Omit<AppServices, 'appleS
   const parameters = new URLSearchParams(window.location.search);
   const apiUrl = parameters.get('api') ?? defaultApiUrl;
   const tuneId = parameters.get('hum');
-  const fontScale = parameters.get('fontScale');
   const plan = parameters.get('plan');
 
   if (tuneId) replaceMicrophone(`${apiUrl}/dev/hum/${encodeURIComponent(tuneId)}`);
   else disableVoiceProcessing();
-  if (fontScale) emulateFontScale(Number(fontScale));
+  emulateFontScale(Number(parameters.get('fontScale') ?? 1));
   if (plan) setStorePlan(planSchema.parse(plan)).catch(console.error);
   emulateBackButton();
   document.documentElement.style.colorScheme = 'dark';

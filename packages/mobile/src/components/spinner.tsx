@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { COLORS, type TextColor } from '../theme';
 import { Icon } from './icon';
@@ -13,5 +13,10 @@ export function Spinner({ size = 'small', color = 'primary' }: SpinnerProps): Re
   const isMotionReduced = useReducedMotion();
   if (isMotionReduced)
     return <Icon name="loader" size={size === 'large' ? 36 : 24} color={color} />;
-  return <ActivityIndicator size={size} color={COLORS[color]} aria-hidden />;
+  // ActivityIndicator does not translate `aria-hidden` to the native props, but View does.
+  return (
+    <View aria-hidden>
+      <ActivityIndicator size={size} color={COLORS[color]} />
+    </View>
+  );
 }

@@ -8,11 +8,13 @@ type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** A text input in the app's font and colours, without a border or label. */
 export function BareInput({ className = '', ...props }: InputProps): ReactNode {
-  const { sizeClassName, maxFontSizeMultiplier } = useTextSize('label');
+  const { fontSize, lineHeight } = useTextSize('label');
   return (
     <TextInput
-      className={`min-h-target py-2.5 font-regular text-primary ${sizeClassName} ${className}`}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      className={`min-h-target py-2.5 font-regular text-primary ${className}`}
+      // iOS sets the text of a single-line field off centre if it has a line height.
+      style={props.multiline ? { fontSize, lineHeight } : { fontSize }}
+      allowFontScaling={false}
       placeholderTextColor={COLORS.secondary}
       selectionColor={COLORS.memory}
       keyboardAppearance="dark"

@@ -31,12 +31,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { sizeClassName, maxFontSizeMultiplier } = useTextSize(variant);
+  const textSize = useTextSize(variant);
   return (
     <NativeText
-      className={`max-w-full ${sizeClassName} ${isBold ? 'font-strong' : 'font-regular'} ${className}`}
-      style={[{ color: COLORS[color] }, style]}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      className={`max-w-full ${isBold ? 'font-strong' : 'font-regular'} ${className}`}
+      style={[{ ...textSize, color: COLORS[color] }, style]}
+      allowFontScaling={false}
       lineBreakStrategyIOS="standard"
       {...props}
     />

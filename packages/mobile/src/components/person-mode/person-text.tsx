@@ -13,13 +13,5 @@ interface PersonTextProps extends Omit<TextProps, 'variant' | 'style'> {
 /** Text of exactly `fontSize`. Nothing in person mode scrolls, so layouts depend on that size. */
 export function PersonText({ fontSize, isLabel = false, ...props }: PersonTextProps): ReactNode {
   const lineHeight = fontSize * (isLabel ? LABEL_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO);
-  return (
-    <Text
-      variant="person"
-      allowFontScaling={false}
-      selectable={false}
-      style={{ fontSize, lineHeight }}
-      {...props}
-    />
-  );
+  return <Text variant="person" selectable={false} style={{ fontSize, lineHeight }} {...props} />;
 }
