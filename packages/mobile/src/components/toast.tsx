@@ -21,7 +21,7 @@ export function Toast(): ReactNode {
         className="max-w-full flex-row items-center gap-3 rounded-dialog bg-content px-4 py-3"
       >
         <Icon name="check-circle" color="inverse" />
-        <Text variant="caption" color="inverse" isBold className="shrink">
+        <Text variant="toolbar" color="inverse" className="shrink">
           {message}
         </Text>
       </View>

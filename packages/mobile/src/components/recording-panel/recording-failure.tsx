@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
 import type { FailureReason } from '../../services/errors/app-error';
 import { Button } from '../button';
 import { EmptyState } from '../empty-state';
 import type { IconName } from '../icon';
 import { MicrophoneDeniedState } from '../microphone-denied-state';
+import { Screen } from '../screen';
 
 const ICONS: Partial<Record<FailureReason, IconName>> = {
   clip_too_short: 'mic',
@@ -14,27 +16,32 @@ const ICONS: Partial<Record<FailureReason, IconName>> = {
 };
 
 interface RecordingFailureProps {
-  reason: FailureReason;
-  hasClip: boolean;
+  failure: { reason: FailureReason; hasClip: boolean };
   offlineMessage: string;
   onRetry: () => void;
 }
 
+/** The screen that replaces the recorder when the recording or its upload fails. */
 export function RecordingFailure({
-  reason,
-  hasClip,
+  failure: { reason, hasClip },
   offlineMessage,
   onRetry,
 }: RecordingFailureProps): ReactNode {
   const { t } = useTranslation(['recording', 'common', 'errors']);
-  if (reason === 'microphone_denied') return <MicrophoneDeniedState onRetry={onRetry} />;
+  const navigation = useAppNavigation();
   return (
-    <EmptyState
-      icon={ICONS[reason] ?? 'alert-circle'}
-      message={reason === 'offline' ? offlineMessage : t(`errors:${reason}`)}
-      detail={hasClip ? t('clipKept') : undefined}
-    >
-      <Button label={t('common:tryAgain')} icon="refresh-cw" onPress={onRetry} />
-    </EmptyState>
+    <Screen onBack={navigation.goBack}>
+      {reason === 'microphone_denied' ? (
+        <MicrophoneDeniedState onRetry={onRetry} />
+      ) : (
+        <EmptyState
+          icon={ICONS[reason] ?? 'alert-circle'}
+          message={reason === 'offline' ? offlineMessage : t(`errors:${reason}`)}
+          detail={hasClip ? t('clipKept') : undefined}
+        >
+          <Button label={t('common:tryAgain')} icon="refresh-cw" onPress={onRetry} />
+        </EmptyState>
+      )}
+    </Screen>
   );
 }

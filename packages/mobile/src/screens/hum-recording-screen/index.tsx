@@ -32,16 +32,7 @@ export function HumRecordingScreen(): ReactNode {
   }, [isQuotaExhausted]);
 
   if (state.status === 'failed') {
-    return (
-      <Screen onBack={navigation.goBack}>
-        <RecordingFailure
-          reason={state.reason}
-          hasClip={state.hasClip}
-          offlineMessage={t('offline')}
-          onRetry={retryUpload}
-        />
-      </Screen>
-    );
+    return <RecordingFailure failure={state} offlineMessage={t('offline')} onRetry={retryUpload} />;
   }
 
   const phase = state.status === 'uploading' ? 'searching' : 'recording';

@@ -12,7 +12,9 @@ import { FONT_SIZES } from '../../theme';
 /** The least padding at each side, and the least gap between badge and label. */
 const MIN_SPACING = 12;
 const MIN_BADGE_SIZE = 40;
-const MAX_BADGE_SIZE = 84;
+const MAX_BADGE_SIZE = 76;
+/** The label grows only beyond this width for the badge and its margins. */
+const BADGE_COLUMN_WIDTH = 96;
 
 interface MenuItemProps extends PersonAction {
   /** Marks the item in amber, and is spoken as its hint. */
@@ -23,7 +25,7 @@ interface MenuItemProps extends PersonAction {
 export function MenuItem({ label, icon, highlight, onPress }: MenuItemProps): ReactNode {
   const { text, widthEm } = useWrappedLabel(label);
   const contentWidth = useWindowDimensions().width - 2 * PERSON_GUTTER - 3 * MIN_SPACING;
-  const fittingFontSize = Math.floor((contentWidth - MAX_BADGE_SIZE) / widthEm);
+  const fittingFontSize = Math.floor((contentWidth - BADGE_COLUMN_WIDTH) / widthEm);
   const fontSize = Math.max(usePersonFontSize(), Math.min(fittingFontSize, FONT_SIZES.person.max));
   const labelWidth = widthEm * fontSize;
   const badgeSize = Math.min(MAX_BADGE_SIZE, contentWidth - labelWidth);

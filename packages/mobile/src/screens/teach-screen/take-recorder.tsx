@@ -43,16 +43,7 @@ export function TakeRecorder({ song }: { song: Song }): ReactNode {
   if (draft) return <TakeReview song={song} draft={draft} onSingAgain={recordNewTake} />;
 
   if (state.status === 'failed') {
-    return (
-      <Screen onBack={navigation.goBack}>
-        <RecordingFailure
-          reason={state.reason}
-          hasClip={state.hasClip}
-          offlineMessage={t('offline')}
-          onRetry={retryUpload}
-        />
-      </Screen>
-    );
+    return <RecordingFailure failure={state} offlineMessage={t('offline')} onRetry={retryUpload} />;
   }
 
   const isAnalyzing = state.status === 'uploading';

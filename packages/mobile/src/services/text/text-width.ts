@@ -25,8 +25,13 @@ export function estimateTextWidth(text: string): number {
   );
 }
 
+/** Also true of any other grapheme of several code units. */
+export function isEmoji(grapheme: string): boolean {
+  return grapheme.length > 1 || SYMBOL_PATTERN.test(grapheme);
+}
+
 function getGraphemeWidth(grapheme: string): number {
-  if (grapheme.length > 1 || SYMBOL_PATTERN.test(grapheme)) return EMOJI_WIDTH;
+  if (isEmoji(grapheme)) return EMOJI_WIDTH;
   return (
     NARROW_CHARACTERS.find(([, characters]) => characters.includes(grapheme))?.[0] ?? FULL_WIDTH
   );

@@ -1,5 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { estimateTextWidth } from './text-width';
+import { estimateTextWidth, isEmoji } from './text-width';
 
 const NO_BREAK_BEFORE =
   /[\s、。，．！？!?,.…・」』）)〜～ーぁぃぅぇぉっゃゅょァィゥェォッャュョ々]/;
@@ -64,5 +64,8 @@ function isPhraseBoundary(previous: string, next: string): boolean {
   if (/\s/.test(previous)) return /\S/.test(next);
   const isHiraganaEnd =
     HIRAGANA.test(previous) && !HONORIFIC_PREFIX.test(previous) && WORD_START.test(next);
-  return isBreakAllowed(previous, next) && (PHRASE_END.test(previous) || isHiraganaEnd);
+  return (
+    isBreakAllowed(previous, next) &&
+    (PHRASE_END.test(previous) || isEmoji(previous) || isHiraganaEnd)
+  );
 }
