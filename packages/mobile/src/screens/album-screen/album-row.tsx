@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconLabel } from '../../components/icon-label';
 import { SYNC_STATE_ICONS } from '../../components/reactions/reaction-icons';
@@ -8,7 +8,11 @@ import { useOpenSong } from '../../navigation/routes';
 import type { AlbumItem } from '../../stores/album-store';
 import { useHasLocalReaction } from '../../stores/reaction-queue-store';
 
-export function AlbumRow({ item: { song, reactionCounts } }: { item: AlbumItem }): ReactNode {
+export const AlbumRow = memo(function AlbumRow({
+  item: { song, reactionCounts },
+}: {
+  item: AlbumItem;
+}): ReactNode {
   const { t } = useTranslation('jot');
   const openSong = useOpenSong();
   const hasLocalReaction = useHasLocalReaction(song.id);
@@ -18,4 +22,4 @@ export function AlbumRow({ item: { song, reactionCounts } }: { item: AlbumItem }
       {hasLocalReaction && <IconLabel icon={SYNC_STATE_ICONS.local} label={t('syncState.local')} />}
     </SongRow>
   );
-}
+});

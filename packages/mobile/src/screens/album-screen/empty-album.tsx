@@ -16,7 +16,7 @@ interface EmptyAlbumProps {
 
 export function EmptyAlbum({ filter, onClearFilter }: EmptyAlbumProps): ReactNode {
   const { t } = useTranslation(['album', 'common']);
-  const { isLoaded, failure } = useAlbumStore();
+  const { items, isLoaded, failure } = useAlbumStore();
   const startHum = useStartHum();
 
   if (!isLoaded) return <FetchState failure={failure} onRetry={refreshAlbum} />;
@@ -27,6 +27,8 @@ export function EmptyAlbum({ filter, onClearFilter }: EmptyAlbumProps): ReactNod
       </EmptyState>
     );
   }
+  // The list is one render behind the store.
+  if (items.length > 0) return null;
   return (
     <EmptyState icon="disc" message={t('empty')}>
       <Button label={t('common:humToFind')} icon="mic" onPress={startHum} />

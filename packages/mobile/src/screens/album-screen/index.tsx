@@ -1,7 +1,7 @@
 import type { ReactionType } from '@anouta/core';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CacheNotice } from '../../components/cache-notice';
 import { ListScreen } from '../../components/list-screen';
@@ -20,7 +20,8 @@ export function AlbumScreen(): ReactNode {
   useScrollToTop(listRef);
 
   const { isLoaded, failure } = useAlbumStore();
-  const allItems = useAlbumItems();
+  // Deferred, so that a tap in Jot is confirmed before this list is laid out again.
+  const allItems = useDeferredValue(useAlbumItems());
   const hasSongs = allItems.length > 0;
   const [filter, setFilter] = useState<ReactionType | null>(null);
   const items = useMemo(

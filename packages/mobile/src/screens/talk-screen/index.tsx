@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CacheNotice } from '../../components/cache-notice';
@@ -21,7 +21,8 @@ import { useFeedScroll } from './use-feed-scroll';
 export function TalkScreen(): ReactNode {
   const { t } = useTranslation('talk');
   const { posts: syncedPosts, nextCursor, isLoaded, failure } = useTalkStore();
-  const queue = useReactionQueueStore((state) => state.queue);
+  // Deferred, so that a tap in Jot is confirmed before this list is laid out again.
+  const queue = useDeferredValue(useReactionQueueStore((state) => state.queue));
   const posts = useMemo(() => overlayPosts(syncedPosts, queue), [syncedPosts, queue]);
   const { listRef, handleScroll, scrollToTop } = useFeedScroll(posts.at(0)?.id);
   const [dialogRequest, setDialogRequest] = useState<ReactionDialogRequest | null>(null);
