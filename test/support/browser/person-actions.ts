@@ -3,6 +3,8 @@ import type { Page } from 'playwright-core';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../packages/mobile/src/services/input/tap-guard';
 import { getButton, pressButton } from './page-actions';
 
+const END_BUTTON_NAME = /^(End|終了)/;
+
 /** Waits first, so that person mode does not treat the press as the second half of a double tap. */
 export async function pressPersonButton(page: Page, name: string | RegExp) {
   await setTimeout(DOUBLE_TAP_INTERVAL_MS);
@@ -11,13 +13,13 @@ export async function pressPersonButton(page: Page, name: string | RegExp) {
 
 /** Puts the pointer down on End and leaves it there. */
 export async function startEndHold(page: Page) {
-  await getButton(page, /^(End|終了)$/).hover();
+  await getButton(page, END_BUTTON_NAME).hover();
   await page.mouse.down();
 }
 
 /** Holds End until person mode closes. */
 export async function holdEnd(page: Page) {
   await startEndHold(page);
-  await getButton(page, /^(End|終了)$/).waitFor({ state: 'detached' });
+  await getButton(page, END_BUTTON_NAME).waitFor({ state: 'detached' });
   await page.mouse.up();
 }

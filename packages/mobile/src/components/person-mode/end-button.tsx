@@ -48,7 +48,7 @@ export function EndButton(): ReactNode {
         accessible
         collapsable={false}
         role="button"
-        aria-label={t('end.label')}
+        aria-label={t(status === 'idle' ? 'end.label' : 'end.holdLabel')}
         accessibilityHint={t('end.accessibilityHint')}
         // A named action is as deliberate as the hold. `activate` would be a plain tap.
         accessibilityActions={[{ name: 'end', label: t('end.action') }]}

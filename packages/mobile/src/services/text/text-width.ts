@@ -9,8 +9,10 @@ const NARROW_CHARACTERS: [width: number, characters: string][] = [
   [0.65, 'Jszcvxy1L、。'],
   [0.7, 'Faegk'],
   [0.75, 'ESTYZbdhnopqu'],
-  [0.8, '023456789?ABKPRV'],
-  [0.9, 'CDGHNOQUXw'],
+  [0.8, '023456789?ABKPRVト'],
+  [0.85, 'ょィイドュョ'],
+  [0.9, 'CDGHNOQUXwくしっゃゅりァェォクタッヌノヒミャリレ'],
+  [0.95, 'うえこじらアウオコシソツニネフマムメヨン'],
 ];
 const FULL_WIDTH = 1;
 /** Emoji come from a system font, in which they are wider than a kanji. */
@@ -26,7 +28,7 @@ export function estimateTextWidth(text: string): number {
 }
 
 /** Also true of any other grapheme of several code units. */
-export function isEmoji(grapheme: string): boolean {
+function isEmoji(grapheme: string): boolean {
   return grapheme.length > 1 || SYMBOL_PATTERN.test(grapheme);
 }
 

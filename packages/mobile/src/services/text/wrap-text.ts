@@ -1,24 +1,15 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { estimateTextWidth, isEmoji } from './text-width';
+import { BREAK_RULES, type BreakRule } from './line-break-rules';
+import { estimateTextWidth } from './text-width';
 
-const NO_BREAK_BEFORE =
-  /[\s、。，．！？!?,.…・」』）)〜～ーぁぃぅぇぉっゃゅょァィゥェォッャュョ々]/;
-const NO_BREAK_AFTER = /[「『（(]/;
-const PHRASE_END = /[、。，．！？・：-]/;
-const HIRAGANA = /[ぁ-ゖ]/;
-const WORD_START = /^[一-鿿ァ-ヺA-Za-z0-9０-９「『（]/;
-const HONORIFIC_PREFIX = /[おご]/;
-
-type BoundaryRule = (previous: string, next: string) => boolean;
-
-/** From the most to the least desirable point at which to break a line. */
-const BOUNDARY_RULES: BoundaryRule[] = [isPhraseBoundary, isBreakAllowed, (): boolean => true];
+/** How many UTF-16 code units a rule sees on each side of a possible break. */
+const CONTEXT_LENGTH = 4;
 
 /** Splits `text` into lines of at most `maxWidthEm`. Whitespace stays at the end of each line. */
 export function wrapText(text: string, maxWidthEm: number): string[] {
   const lines: string[] = [];
   let line = '';
-  for (const segment of splitToFit(text, maxWidthEm, BOUNDARY_RULES)) {
+  for (const segment of splitToFit(text, maxWidthEm, BREAK_RULES)) {
     const isLineComplete = line.includes('\n') || estimateTextWidth(line + segment) > maxWidthEm;
     if (line !== '' && isLineComplete) {
       lines.push(line);
@@ -34,7 +25,7 @@ export function joinLines(lines: string[]): string {
   return lines.map((line) => line.trim()).join('\n');
 }
 
-function splitToFit(text: string, maxWidthEm: number, rules: BoundaryRule[]): string[] {
+function splitToFit(text: string, maxWidthEm: number, rules: BreakRule[]): string[] {
   const [rule, ...fallbackRules] = rules;
   if (!rule) return [text];
   return splitAtBoundaries(text, rule).flatMap((segment) =>
@@ -44,28 +35,15 @@ function splitToFit(text: string, maxWidthEm: number, rules: BoundaryRule[]): st
   );
 }
 
-function splitAtBoundaries(text: string, isBoundary: BoundaryRule): string[] {
+function splitAtBoundaries(text: string, canBreak: BreakRule): string[] {
   const segments: string[] = [];
-  let previous = '';
+  let index = 0;
   for (const grapheme of splitGraphemes(text)) {
-    if (previous === '' || isBoundary(previous, grapheme)) segments.push(grapheme);
+    const before = text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+    const after = text.slice(index, index + CONTEXT_LENGTH);
+    if (index === 0 || canBreak(before, after)) segments.push(grapheme);
     else segments[segments.length - 1] += grapheme;
-    previous = grapheme;
+    index += grapheme.length;
   }
   return segments;
-}
-
-function isBreakAllowed(previous: string, next: string): boolean {
-  return !NO_BREAK_AFTER.test(previous) && !NO_BREAK_BEFORE.test(next);
-}
-
-/** Japanese has no spaces, but a phrase usually ends where hiragana changes to another script. */
-function isPhraseBoundary(previous: string, next: string): boolean {
-  if (/\s/.test(previous)) return /\S/.test(next);
-  const isHiraganaEnd =
-    HIRAGANA.test(previous) && !HONORIFIC_PREFIX.test(previous) && WORD_START.test(next);
-  return (
-    isBreakAllowed(previous, next) &&
-    (PHRASE_END.test(previous) || isEmoji(previous) || isHiraganaEnd)
-  );
 }
