@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { usePhraseWrapping } from '../hooks/use-phrase-wrapping';
 import { useTextSize } from '../hooks/use-text-size';
 import { COLORS, type TextColor, type TextVariant } from '../theme';
 
@@ -29,16 +30,23 @@ export function Text({
   isBold = VARIANT_DEFAULTS[variant].isBold,
   className = '',
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const textSize = useTextSize(variant);
+  // Person mode paginates, so its text arrives with the lines already broken.
+  const canWrap = typeof children === 'string' && variant !== 'person';
+  const { ref, wrappedText } = usePhraseWrapping(canWrap ? children : '', textSize);
   return (
     <NativeText
+      ref={ref}
       className={`max-w-full ${isBold ? 'font-strong' : 'font-regular'} ${className}`}
       style={[{ ...textSize, color: COLORS[color] }, style]}
       allowFontScaling={false}
       lineBreakStrategyIOS="standard"
       {...props}
-    />
+    >
+      {wrappedText ?? children}
+    </NativeText>
   );
 }

@@ -5,7 +5,7 @@ import { FONT_SIZES, getLineHeight, type TextVariant } from '../theme';
 /** With fewer full-width characters than this across the screen, text needs a line to itself. */
 const MIN_CHARACTERS_FOR_ROW_LAYOUT = 14;
 
-interface TextSize {
+export interface TextSize {
   fontSize: number;
   lineHeight: number;
 }

@@ -27,7 +27,10 @@ const WORD_BOUNDARIES = [
   [/[一-鿿]$/, /^[ァ-ヺ0-9]/],
   [/[ァ-ヺー]$/, /^[一-鿿0-9]/],
   [/[てで]$/, /^[いみ][まる]/],
-  [/$/, /^(くださ|いただ|でき|あり|なり|しま[すしせ]|され|かも|です|よう|ところ|とき|について)/],
+  [
+    /$/,
+    /^(くださ|ござい|いただ|でき|あり|なり|しま[すしせ]|され|かも|です|よう|ところ|とき|について)/,
+  ],
 ];
 
 /** From the most to the least desirable point at which to break a line. */
@@ -38,6 +41,14 @@ export const BREAK_RULES: BreakRule[] = [
   isBreakAllowed,
   (): boolean => true,
 ];
+
+/** From 0 to 1: how awkward it is for a line to end as `line` does. */
+export function getBreakCost(line: string): number {
+  if (/[。！？.!?]\s*$/.test(line)) return 0;
+  if (/[、,]\s*$/.test(line)) return 0.1;
+  const endsWithModifier = /([のなたる]|ない|もう|また|少し)$/.test(line);
+  return endsWithModifier ? 0.42 : 0.35;
+}
 
 function isBreakAllowed(before: string, after: string): boolean {
   return !NO_BREAK_AFTER.test(before) && !NO_BREAK_BEFORE.test(after);

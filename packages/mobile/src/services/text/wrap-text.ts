@@ -1,28 +1,57 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { BREAK_RULES, type BreakRule } from './line-break-rules';
+import { BREAK_RULES, getBreakCost, type BreakRule } from './line-break-rules';
 import { estimateTextWidth } from './text-width';
 
 /** How many UTF-16 code units a rule sees on each side of a possible break. */
 const CONTEXT_LENGTH = 4;
 
-/** Splits `text` into lines of at most `maxWidthEm`. Whitespace stays at the end of each line. */
+/** Outweighs every other cost, so that text takes as few lines as it can. */
+const LINE_COST = 10;
+
+interface LineBreak {
+  /** The index of the first segment of the next line. */
+  endIndex: number;
+  /** The cost of this line and of all that follow it. */
+  totalCost: number;
+}
+
+/**
+ * Splits `text` into lines of at most `maxWidthEm`, of even length and ending at punctuation where
+ * possible. Whitespace stays at the end of each line.
+ */
 export function wrapText(text: string, maxWidthEm: number): string[] {
+  const segments = splitToFit(text, maxWidthEm, BREAK_RULES);
+  const lineBreaks = findLineBreaks(segments, maxWidthEm);
   const lines: string[] = [];
-  let line = '';
-  for (const segment of splitToFit(text, maxWidthEm, BREAK_RULES)) {
-    const isLineComplete = line.includes('\n') || estimateTextWidth(line + segment) > maxWidthEm;
-    if (line !== '' && isLineComplete) {
-      lines.push(line);
-      line = '';
-    }
-    line += segment;
+  for (let index = 0; index < segments.length; index = lineBreaks[index].endIndex) {
+    lines.push(segments.slice(index, lineBreaks[index].endIndex).join(''));
   }
-  return line === '' ? lines : [...lines, line];
+  return lines;
 }
 
 /** Joins wrapped lines for display. Blank lines are dropped. */
 export function joinLines(lines: string[]): string {
   return lines.map((line) => line.trim()).join('\n');
+}
+
+/** For each segment, the best end of a line that starts with it. */
+function findLineBreaks(segments: string[], maxWidthEm: number): LineBreak[] {
+  const lineBreaks = segments.map((_, index) => ({ endIndex: index + 1, totalCost: Infinity }));
+  for (let startIndex = segments.length - 1; startIndex >= 0; startIndex--) {
+    let line = '';
+    for (let endIndex = startIndex + 1; endIndex <= segments.length; endIndex++) {
+      line += segments[endIndex - 1];
+      const unusedRatio = 1 - estimateTextWidth(line) / maxWidthEm;
+      if (unusedRatio < 0 && endIndex > startIndex + 1) break;
+
+      const remainingCost = lineBreaks.at(endIndex)?.totalCost ?? 0;
+      const totalCost = LINE_COST + unusedRatio ** 2 + getBreakCost(line) + remainingCost;
+      if (totalCost <= lineBreaks[startIndex].totalCost)
+        lineBreaks[startIndex] = { endIndex, totalCost };
+      if (line.includes('\n')) break;
+    }
+  }
+  return lineBreaks;
 }
 
 function splitToFit(text: string, maxWidthEm: number, rules: BreakRule[]): string[] {
