@@ -1,6 +1,6 @@
 import { LIMITS, type PitchLine } from '@anouta/core';
 import type { MelodyIndex } from './indexing/melody-index';
-import { getCalibratedCosts } from './match/confidence';
+import { getCalibratedCosts, getMinMatchProbability } from './match/confidence';
 import { findMatches, getTuneId } from './match/find-matches';
 import { buildQuery, segmentHum } from './match/query';
 import { clamp, getSoftmin, getSum } from './statistics';
@@ -20,7 +20,8 @@ export function rankMelodies(pitchLine: PitchLine, indexes: MelodyIndex[]): Melo
   const probabilities = getSoftmin(getCalibratedCosts(query, costs))
     .slice(0, Math.min(matches.length, LIMITS.maxCandidates))
     .filter((probability) => probability >= CONFIDENCE.minCandidateProbability);
-  if (getSum(probabilities) < CONFIDENCE.minMatchProbability) return [];
+  const melodyCount = getSum(indexes.map(({ ids }) => ids.length));
+  if (probabilities[0] < getMinMatchProbability(melodyCount)) return [];
   return probabilities.map((probability, rank) => ({
     id: getTuneId(matches[rank]),
     confidence: clamp(Math.round(100 * probability), 1, 99),

@@ -177,6 +177,8 @@ export const ALIGNMENT = {
   laterStartCost: 0.5,
   midPhraseCost: 4.5,
   lateStartCost: 0.3,
+  /** A score's cost over a take: a family's few takes are each likelier to be hummed. */
+  scoreCost: 2.5,
   /** Bounds of the ratio of sung to written intervals. */
   minIntervalScale: 0.55,
   maxIntervalScale: 1.25,
@@ -187,56 +189,54 @@ export const ALIGNMENT = {
 /** Fitted by `bench/recognition/fit-weights.ts`. A segment's weight runs from 0 to 1. */
 export const WEIGHTS = {
   /** Steady frames at which a segment weighs half, and the steepness of that curve. */
-  halfWeightFrames: 8.86,
-  weightExponent: 1.1,
+  halfWeightFrames: 5.81,
+  weightExponent: 0.801,
   /** How much less a short segment weighs when it slides up into a longer one. */
-  scoopDiscount: 2.3,
+  scoopDiscount: 3.72,
   /** Silence at which a gap counts half as a new syllable, and half as a pause. */
-  halfGapSeconds: 0.0327,
-  halfPauseSeconds: 0.184,
+  halfGapSeconds: 0.0339,
+  halfPauseSeconds: 0.259,
 
   /** Cost for each unit of weight of a wrong pitch, and the error at which half of it applies. */
-  wrongPitchCost: 2.52,
-  halfWrongSemitones: 1.16,
-  costPerSemitone: 0.374,
+  wrongPitchCost: 3.18,
+  halfWrongSemitones: 1.58,
+  costPerSemitone: 0.305,
   /** The error that a note sung in another octave counts as. */
-  octaveErrorSemitones: 1.48,
+  octaveErrorSemitones: 1.75,
   /** Fraction of a pitch error, up to the limit below, by which the key follows the singer. */
-  keyGain: 0.965,
-  maxKeyErrorSemitones: 1.05,
+  keyGain: 0.833,
+  maxKeyErrorSemitones: 1.22,
 
   /** Slope of the cost of a relative timing error, and the error up to which it is quadratic. */
-  timingCost: 6.2,
-  timingTolerance: 0.0408,
+  timingCost: 6.42,
+  timingTolerance: 0.0426,
   /** Added to both durations, since short notes are timed no better than longer ones. */
-  timingFloorSeconds: 0.114,
+  timingFloorSeconds: 0.108,
   /** Factors on the timing cost of a note before a pause, when too short and when too long. */
-  shortPauseFactor: 0.0382,
-  longPauseFactor: 1.97,
+  shortPauseFactor: 0.0392,
+  longPauseFactor: 1.62,
   /** Fraction of a relative timing error by which the tempo follows the singer. */
-  tempoGain: 0.243,
+  tempoGain: 0.431,
   /** Fraction of a late or early onset, up to the limit below, that the next note makes up. */
-  lagGain: 0.355,
-  maxLagSeconds: 0.142,
+  lagGain: 0.24,
+  maxLagSeconds: 0.177,
 
   /** A segment that continues a note: fixed, after a gap, after a pause, by weight, by fall. */
-  splitCost: 0.123,
-  splitGapCost: 1.6,
-  splitPauseCost: 0.89,
-  splitWeightCost: 0.583,
-  splitFallCost: 0.38,
+  splitCost: 0.102,
+  splitGapCost: 1.78,
+  splitPauseCost: 0.9,
+  splitWeightCost: 0.84,
+  splitFallCost: 0.385,
   /** A note with no segment of its own: a repeated pitch, another pitch, and for each second. */
-  mergeRepeatCost: 0.438,
-  mergeChangeCost: 0.568,
-  mergeCostPerSecond: 2.6,
+  mergeRepeatCost: 0.248,
+  mergeChangeCost: 0.525,
+  mergeCostPerSecond: 1.97,
   /** Factor on those costs in a take, whose notes are less certain than a score's. */
-  takeMergeFactor: 0.445,
+  takeMergeFactor: 0.642,
 
   /** Each unit of weight left unaligned: within a melody, and beyond the ends of a take. */
-  skipCost: 4.83,
-  takeOverrunCost: 4.44,
-  /** A score's cost over a take: a family's few takes are each likelier to be hummed. */
-  scoreCost: 2.14,
+  skipCost: 4.97,
+  takeOverrunCost: 3.69,
 
   /** For each unit by which the interval scale differs from 1. */
   intervalScaleCost: 1.33,
@@ -244,11 +244,11 @@ export const WEIGHTS = {
 
 /** Fitted by `bench/recognition/fit-weights.ts`. See `match/confidence.ts`. */
 export const CONFIDENCE_WEIGHTS = {
-  logOddsPerCost: 0.85,
+  logOddsPerCost: 1,
   /** The absent tune's cost: a factor on the runners-up's, a cost for unsteadiness, less a lead. */
-  absentRivalFactor: 0.74,
-  absentUnsteadinessCost: 0.22,
-  absentLead: 0.3,
+  absentRivalFactor: 0.761,
+  absentUnsteadinessCost: 0.293,
+  absentLead: 0.415,
 };
 
 export const CONFIDENCE = {
@@ -256,7 +256,13 @@ export const CONFIDENCE = {
   rivalCount: 4,
   /** Caps a runner-up's cost, and stands in for those that a tiny catalog lacks. */
   maxRivalCostPerWeight: 4,
-  /** The answer is no match if the candidates together are less likely than this. */
-  minMatchProbability: 0.1,
+  /** The fit has the tune absent in a third of its searches. This raises that to two fifths. */
+  absentPriorLogOdds: 0.3,
+  /**
+   * The answer is no match if the best candidate is less likely than this, among this many
+   * melodies. A smaller catalog lacks the tune more often, so the bar rises by the cube root.
+   */
+  minMatchProbability: 0.025,
+  referenceMelodyCount: 2_000,
   minCandidateProbability: 0.0005,
 };

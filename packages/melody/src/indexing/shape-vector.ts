@@ -42,7 +42,9 @@ export function writeShapeVector(
     }
   }
   let variance = VARIANCE_FLOOR;
-  for (const coefficient of coefficients) variance += coefficient * coefficient;
+  for (let dimension = 0; dimension < dimensionCount; dimension++) {
+    variance += coefficients[dimension] * coefficients[dimension];
+  }
   const scale = QUANTIZATION_SCALE / variance ** (INDEXING.rangeNormalization / 2);
   for (let dimension = 0; dimension < dimensionCount; dimension++) {
     vector[dimension] = clamp(Math.round(coefficients[dimension] * scale), -127, 127);

@@ -23,7 +23,12 @@ function getAbsentCost(query: Query, costs: number[]): number {
 
 /** Returns the negative log odds of each match, and last that of the tune being absent. */
 export function getCalibratedCosts(query: Query, costs: number[]): number[] {
-  return [...costs, getAbsentCost(query, costs)].map(
-    (cost) => CONFIDENCE_WEIGHTS.logOddsPerCost * cost,
-  );
+  const { logOddsPerCost } = CONFIDENCE_WEIGHTS;
+  const absentCost = logOddsPerCost * getAbsentCost(query, costs) - CONFIDENCE.absentPriorLogOdds;
+  return [...costs.map((cost) => logOddsPerCost * cost), absentCost];
+}
+
+/** Returns the probability that the best of `melodyCount` melodies needs to count as a match. */
+export function getMinMatchProbability(melodyCount: number): number {
+  return CONFIDENCE.minMatchProbability * Math.cbrt(CONFIDENCE.referenceMelodyCount / melodyCount);
 }

@@ -78,6 +78,6 @@ export function getPlacementCost({ index, melody, timeScale, intervalScale }: Pl
   return (
     ALIGNMENT.offTempoCost * getTempoDeviation(timeScale) +
     WEIGHTS.intervalScaleCost * Math.abs(intervalScale - 1) +
-    (index.takeFlags[melody] ? 0 : WEIGHTS.scoreCost)
+    (index.takeFlags[melody] ? 0 : ALIGNMENT.scoreCost)
   );
 }
