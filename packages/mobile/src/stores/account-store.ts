@@ -1,11 +1,4 @@
-import {
-  getMonthStart,
-  type Account,
-  type Entitlement,
-  type Family,
-  type User,
-} from '@anouta/core';
-import { getTimeZone } from '../services/locale/time-zone';
+import { type Account, type Entitlement, type Family, type User } from '@anouta/core';
 import { createPersistedStore, familyDataCleared } from './persisted-store';
 
 interface AccountState {
@@ -69,5 +62,8 @@ export function useHasPlan(): boolean {
 
 /** An entitlement cached in an earlier month is not exhausted: the server decides. */
 export function isQuotaExhausted({ searchesLeft, periodStart }: Entitlement): boolean {
-  return searchesLeft === 0 && periodStart >= getMonthStart(new Date(), getTimeZone());
+  // Not `getMonthStart`: on iOS, Hermes only approximates `formatToParts` and rejects some zones.
+  const now = new Date();
+  const monthStart = Date.UTC(now.getFullYear(), now.getMonth());
+  return searchesLeft === 0 && Date.parse(periodStart) >= monthStart;
 }
