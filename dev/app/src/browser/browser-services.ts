@@ -15,6 +15,8 @@ const tokenStore: TokenStore = {
 const clipFiles: ClipFileService = {
   createFormPart: async (uri) => (await fetch(uri)).blob(),
   deleteClip: async (uri) => URL.revokeObjectURL(uri),
+  // Object URLs do not outlive the page.
+  deleteAllClips: () => Promise.resolve(),
 };
 
 /** expo-notifications cannot show a local notification in a browser. */

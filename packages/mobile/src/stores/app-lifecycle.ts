@@ -3,6 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { familyAccessLost } from '../services/api/api-client';
 import { queryClient } from '../services/api/query-client';
 import { invalidateSongQueries } from '../services/api/song-queries';
+import { getAppServices } from '../services/app-services';
 import { configureAudioSession } from '../services/audio/audio-session';
 import { sessionEnded } from '../services/auth/session-tokens';
 import { logError } from '../services/errors/log-error';
@@ -21,7 +22,8 @@ import {
 import { renewFamilyConnection, startFamilyConnection } from './family-connection';
 import { familyDataCleared, waitForHydration } from './persisted-store';
 import { startPersonMessagesSync } from './person-messages-store';
-import { stopPlayback } from './player-store';
+import { usePersonModeStore } from './person-mode-store';
+import { isPlaybackActive, stopPlayback, usePlayerStore } from './player-store';
 import { refreshDeviceLanguage } from './preferences-store';
 import { startPurchaseSync } from './purchase-sync';
 import { startPushNotifications } from './push-notifications';
@@ -33,15 +35,23 @@ import { startTalkSync } from './talk-sync';
 export async function startApp(): Promise<void> {
   await waitForHydration();
   configureAudioSession('playback').catch(logError);
+  deleteTemporaryFiles();
   startConnectivityMonitor();
 
   AppState.addEventListener('change', handleAppStateChange);
+  // Android keeps the app running in the background, where a playlist that arrives would start.
+  usePlayerStore.subscribe((player) => {
+    if (isPlaybackActive(player) && AppState.currentState === 'background') stopPlayback();
+  });
   useConnectivityStore.subscribe(({ isOnline }) => {
     onlineManager.setOnline(isOnline);
     if (isOnline) renewFamilyConnection();
   });
   familyAccessLost.subscribe(refreshActiveAccount);
-  sessionEnded.subscribe(stopPlayback);
+  sessionEnded.subscribe(() => {
+    // Person mode outlives the session, and its playback controls stay on screen.
+    if (!usePersonModeStore.getState().isActive) stopPlayback();
+  });
   familyDataCleared.subscribe(() => {
     stopPlayback();
     queryClient.removeQueries();
@@ -66,6 +76,13 @@ export async function startApp(): Promise<void> {
   startFamilyConnection();
 
   await restoreSession();
+}
+
+/** Deletes the recordings and the exported archive that a previous process left behind. */
+function deleteTemporaryFiles(): void {
+  const { clipFiles, sharing } = getAppServices();
+  clipFiles.deleteAllClips().catch(logError);
+  sharing.deleteDownloads().catch(logError);
 }
 
 function handleAppStateChange(state: AppStateStatus): void {

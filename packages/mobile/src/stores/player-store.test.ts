@@ -69,3 +69,13 @@ test('a stream that makes no progress for 20 seconds times out', async () => {
   await vi.advanceTimersByTimeAsync(20_000);
   expect(usePlayerStore.getState()).toMatchObject({ status: 'failed', failure: 'timeout' });
 });
+
+test('a track that a subscriber stops while it is loading opens no stream', async () => {
+  const unsubscribe = usePlayerStore.subscribe(({ status }) => {
+    if (status === 'loading') stopPlayback();
+  });
+  playTrack(TRACK);
+  unsubscribe();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(startAudioStream).not.toHaveBeenCalled();
+});

@@ -45,8 +45,10 @@ export function isPlaybackActive({ status }: PlayerState): boolean {
 /** Plays `track` from its start in place of any other sound. Failures appear in the store. */
 export function playTrack(track: Track): void {
   closeStream();
+  // Read before the store update, because a subscriber can stop the playback.
+  const expectedId = playbackId;
   usePlayerStore.setState({ ...IDLE_STATE, status: 'loading', track });
-  openStream(track).catch((error: unknown) => {
+  openStream(track, expectedId).catch((error: unknown) => {
     logError(error);
     failPlayback('playback_failed');
   });
@@ -62,8 +64,7 @@ export function stopSongPlayback(songId: string): void {
   if (usePlayerStore.getState().track?.song.id === songId) stopPlayback();
 }
 
-async function openStream(track: Track): Promise<void> {
-  const expectedId = playbackId;
+async function openStream(track: Track, expectedId: number): Promise<void> {
   const isConnected = await checkConnection();
   if (playbackId !== expectedId) return;
   if (!isConnected) return failPlayback('offline');

@@ -10,12 +10,20 @@ export function startAudioStream(url: string, onStatus: (status: AudioStatus) =>
     keepAudioSessionActive: true,
   });
   const subscription = player.addListener('playbackStatusUpdate', onStatus);
-  player.play();
 
-  return () => {
+  function stopStream(): void {
     subscription.remove();
     player.pause();
     player.remove();
     player.release();
-  };
+  }
+
+  try {
+    player.play();
+  } catch (error) {
+    // iOS throws if it cannot activate the audio session, for example during a call.
+    stopStream();
+    throw error;
+  }
+  return stopStream;
 }

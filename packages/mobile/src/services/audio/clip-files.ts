@@ -1,10 +1,15 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 export interface ClipFileService {
   /** The value to append to a FormData in order to upload the recording at `uri`. */
   createFormPart(uri: string): Promise<Blob>;
   deleteClip(uri: string): Promise<void>;
+  /** Includes the clips of a process that was killed. No recording may be in progress. */
+  deleteAllClips(): Promise<void>;
 }
+
+/** The cache subdirectories that expo-audio records to, on iOS and on Android. */
+const CLIP_DIRECTORY_NAMES = ['ExpoAudio', 'Audio'];
 
 export const deviceClipFiles: ClipFileService = {
   async createFormPart(uri) {
@@ -15,5 +20,12 @@ export const deviceClipFiles: ClipFileService = {
   async deleteClip(uri) {
     const file = new File(uri);
     if (file.exists) file.delete();
+  },
+
+  async deleteAllClips() {
+    for (const name of CLIP_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

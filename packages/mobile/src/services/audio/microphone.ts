@@ -9,6 +9,7 @@ import {
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { AppError } from '../errors/app-error';
+import { logError } from '../errors/log-error';
 import { configureAudioSession } from './audio-session';
 
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -87,32 +88,40 @@ export async function requestMicrophonePermission(): Promise<boolean> {
 }
 
 function createCapture(recorder: AudioRecorder): Capture {
-  // expo-audio resumes by itself in the foreground, which would splice two parts of a tune.
-  let hasEnteredBackground = false;
+  let stopResult: Promise<string> | null = null;
+
+  // expo-audio only pauses in the background and then resumes, which would splice two parts of a
+  // tune. The caller's next poll is too late to stop it, because timers are suspended meanwhile.
   const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'background') hasEnteredBackground = true;
+    if (state === 'background') stopCapture().catch(logError);
   });
 
-  return {
-    getStatus() {
-      const { durationMillis, isRecording, metering = MIN_LEVEL_DB } = recorder.getStatus();
-      const level = (metering - MIN_LEVEL_DB) / (MAX_LEVEL_DB - MIN_LEVEL_DB);
-      return {
-        elapsedSeconds: durationMillis / 1000,
-        level: Math.min(1, Math.max(0, level)),
-        isInterrupted: hasEnteredBackground || !isRecording,
-      };
-    },
+  function stopCapture(): Promise<string> {
+    subscription.remove();
+    stopResult ??= stopRecorder(recorder);
+    return stopResult;
+  }
 
-    async stop() {
-      subscription.remove();
-      try {
-        await recorder.stop();
-      } finally {
-        await configureAudioSession('playback');
-      }
-      if (!recorder.uri) throw new Error('The recorder stopped without a file URI.');
-      return recorder.uri;
-    },
-  };
+  function getStatus(): CaptureStatus {
+    if (stopResult) return { elapsedSeconds: 0, level: 0, isInterrupted: true };
+    const { durationMillis, isRecording, metering = MIN_LEVEL_DB } = recorder.getStatus();
+    const level = (metering - MIN_LEVEL_DB) / (MAX_LEVEL_DB - MIN_LEVEL_DB);
+    return {
+      elapsedSeconds: durationMillis / 1000,
+      level: Math.min(1, Math.max(0, level)),
+      isInterrupted: !isRecording,
+    };
+  }
+
+  return { getStatus, stop: stopCapture };
+}
+
+async function stopRecorder(recorder: AudioRecorder): Promise<string> {
+  try {
+    await recorder.stop();
+  } finally {
+    await configureAudioSession('playback');
+  }
+  if (!recorder.uri) throw new Error('The recorder stopped without a file URI.');
+  return recorder.uri;
 }
