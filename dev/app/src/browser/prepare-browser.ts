@@ -5,6 +5,7 @@ import { emulateBackButton } from './back-button';
 import { browserServices } from './browser-services';
 import { emulateFontScale } from './font-scale';
 import { disableVoiceProcessing, replaceMicrophone } from './microphone';
+import { logAnnouncements } from './screen-reader';
 
 /**
  * Makes the browser behave like a phone, and returns the services that it lacks.
@@ -27,6 +28,7 @@ export function prepareBrowser(defaultApiUrl: string): Omit<AppServices, 'appleS
   emulateFontScale(Number(parameters.get('fontScale') ?? 1));
   if (plan) setStorePlan(planSchema.parse(plan)).catch(console.error);
   emulateBackButton();
+  logAnnouncements();
   document.documentElement.style.colorScheme = 'dark';
   Object.assign(document.body.style, { maxWidth: '480px', margin: '0 auto' });
 
