@@ -43,7 +43,7 @@ export function Dialog({
         >
           <View
             onAccessibilityEscape={onClose}
-            className="w-full max-w-dialog shrink overflow-hidden rounded-dialog border border-frame bg-card"
+            className="w-full max-w-dialog shrink overflow-hidden rounded-dialog border border-control bg-card"
           >
             <ScrollView
               keyboardShouldPersistTaps="handled"
