@@ -165,6 +165,8 @@ export const ALIGNMENT = {
   /** A jump to another phrase of the melody, and the pause that it needs. */
   jumpCost: 4,
   minJumpPauseSeconds: 0.2,
+  /** A lighter segment in another octave is a tracking error, not a change of octave. */
+  minOctaveShiftWeight: 0.4,
   /** Tempo ratio, in doublings, at which half of `offTempoCost` applies. Older singers slow down. */
   fastTempoDoublings: 0.6,
   slowTempoDoublings: 0.9,

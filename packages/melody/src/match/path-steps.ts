@@ -1,5 +1,5 @@
 import { clamp } from '../statistics';
-import { WEIGHTS } from '../tunables';
+import { ALIGNMENT, WEIGHTS } from '../tunables';
 import { getMergeCost, getPitchCost, getTimingCost, getTimingError } from './costs';
 import { NO_CELL, type PathGrid } from './path-grid';
 import type { Placement } from './placement';
@@ -22,6 +22,12 @@ function limitKeyError(error: number): number {
   return clamp(error, -WEIGHTS.maxKeyErrorSemitones, WEIGHTS.maxKeyErrorSemitones);
 }
 
+/** A clear note an octave off moves the key: singers change octave when a tune leaves their range. */
+function getOctaveShift(error: number, weight: number): number {
+  const isOctave = Math.abs(Math.abs(error) - 12) < WEIGHTS.maxKeyErrorSemitones;
+  return isOctave && weight >= ALIGNMENT.minOctaveShiftWeight ? 12 * Math.sign(error) : 0;
+}
+
 /** Adds the timing cost of a step, and lets the path's key, tempo and lag follow the singer. */
 function finishStep(
   { grid, query, minNote }: PathSearch,
@@ -29,7 +35,7 @@ function finishStep(
   endSegment: number,
   endNote: number,
   cost: number,
-  keyError: number,
+  keyShift: number,
   sungSeconds: number,
   expectedSeconds: number,
 ): void {
@@ -50,7 +56,7 @@ function finishStep(
   const continuity = 1 - pauseStrength;
   grid.setSingerState(
     cell,
-    grid.keyOffsets[fromCell] + WEIGHTS.keyGain * keyError,
+    grid.keyOffsets[fromCell] + keyShift,
     grid.timeScales[fromCell] *
       (1 + WEIGHTS.tempoGain * continuity * clamp(error, -MAX_TEMPO_ERROR, MAX_TEMPO_ERROR)),
     WEIGHTS.lagGain *
@@ -80,9 +86,11 @@ export function extendByOneNote(
     if (cost > grid.costLimits[last + 1]) return;
     errorSum += query.weights[last] * limitKeyError(error);
     weightSum += query.weights[last];
-    const keyError = errorSum / Math.max(1, weightSum);
+    const keyShift =
+      (WEIGHTS.keyGain * errorSum) / Math.max(1, weightSum) +
+      getOctaveShift(error, query.weights[last]);
     const sungSeconds = query.starts[last + 1] - query.starts[segment];
-    finishStep(search, cell, last + 1, note + 1, cost, keyError, sungSeconds, expectedSeconds);
+    finishStep(search, cell, last + 1, note + 1, cost, keyShift, sungSeconds, expectedSeconds);
     if (sungSeconds > MAX_DURATION_RATIO * expectedSeconds) return;
   }
 }
@@ -124,7 +132,7 @@ export function extendByMergedNotes(
       segment + 1,
       last + 1,
       cost,
-      weightPerSecond * errorSum,
+      WEIGHTS.keyGain * weightPerSecond * errorSum,
       sungSeconds,
       expectedSeconds,
     );

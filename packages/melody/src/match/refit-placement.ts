@@ -19,13 +19,19 @@ const KEY_GAIN = 0.3;
 const TEMPO_DECAY = 0.93;
 const TEMPO_PRIOR_SECONDS = 0.01;
 
-function getPitchPair(query: Query, { index }: Placement, span: AlignedSpan): PitchPair {
+function getPitchPair(
+  query: Query,
+  { index, intervalScale, keyOffset }: Placement,
+  span: AlignedSpan,
+): PitchPair {
   const weight = query.weightSums[span.endSegment] - query.weightSums[span.startSegment];
   let sung = 0;
   for (let segment = span.startSegment; segment < span.endSegment; segment++) {
     sung += (query.weights[segment] / weight) * query.pitches[segment];
   }
-  return { written: getMeanPitch(index, span.startNote, span.endNote), sung, weight };
+  const written = getMeanPitch(index, span.startNote, span.endNote);
+  const octaveCount = Math.round((sung - intervalScale * written - keyOffset) / 12);
+  return { written, sung: sung - 12 * octaveCount, weight };
 }
 
 function fitPitch(pairs: PitchPair[]): Pick<Placement, 'intervalScale' | 'keyOffset'> {
