@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/use-announcement';
 import { useIsStackedLayout } from '../hooks/use-text-size';
-import { cancelExport, exportAlbum, useExportStore } from '../stores/export-store';
+import { abortAlbumExport, exportAlbum, useExportStore } from '../stores/export-store';
 import { Button } from './button';
 import { Card } from './card';
 import { ErrorText } from './error-text';
@@ -50,7 +50,7 @@ function DownloadProgress({ byteCount }: { byteCount: number }): ReactNode {
           <Text variant="caption">{t('size', { megabytes })}</Text>
         </View>
       </View>
-      <Button label={t('cancel')} variant="secondary" onPress={cancelExport} />
+      <Button label={t('cancel')} variant="secondary" onPress={abortAlbumExport} />
     </>
   );
 }

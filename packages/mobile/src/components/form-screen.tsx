@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useErrorMessage } from '../hooks/use-error-message';
 import { useAppNavigation } from '../navigation/routes';
-import { showToast } from '../stores/toast-store';
+import { showSuccessToast } from '../stores/toast-store';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';
 import { ErrorText } from './error-text';
@@ -42,7 +42,7 @@ export function FormScreen({
   );
 
   const closeForm = useEffectEvent(() => {
-    showToast(t('form.saved'));
+    showSuccessToast(t('form.saved'));
     navigation.goBack();
   });
   useEffect(() => {

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/use-announcement';
 import { usePersonModeStore } from '../stores/person-mode-store';
-import { useToastStore } from '../stores/toast-store';
+import { useSuccessToastStore } from '../stores/toast-store';
 import { Icon } from './icon';
 import { Text } from './text';
 
-/** Displays the message of `showToast` at the top, clear of the keyboard. Touches pass through. */
+/** Displays the message of `showSuccessToast` at the top, clear of the keyboard. Touches pass through. */
 export function Toast(): ReactNode {
   const isPersonMode = usePersonModeStore((personMode) => personMode.isActive);
-  const message = useToastStore((toast) => (isPersonMode ? null : toast.message));
+  const message = useSuccessToastStore((toast) => (isPersonMode ? null : toast.message));
   const { top } = useSafeAreaInsets();
   useAnnouncement(message);
   if (!message) return null;

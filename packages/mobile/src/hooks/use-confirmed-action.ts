@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { showToast } from '../stores/toast-store';
+import { showSuccessToast } from '../stores/toast-store';
 
 interface ConfirmedAction {
   openDialog: () => void;
@@ -24,7 +24,7 @@ export function useConfirmedAction(
     mutationFn: () => action(),
     onSuccess() {
       setIsVisible(false);
-      if (successMessage) showToast(successMessage);
+      if (successMessage) showSuccessToast(successMessage);
     },
   });
   return {

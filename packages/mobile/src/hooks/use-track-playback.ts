@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   isPlaybackActive,
   playTrack,
-  stopPlayback,
+  stopTrack,
   usePlayerStore,
   type PlayerState,
   type Track,
@@ -29,6 +29,6 @@ export function useTrackPlayback(track: Track): TrackPlayback {
     isActive,
     isLoading,
     failureMessage: failure && t(`player.failure.${failure}`),
-    togglePlayback: () => (isActive ? stopPlayback() : playTrack(track)),
+    togglePlayback: () => (isActive ? stopTrack() : playTrack(track)),
   };
 }

@@ -10,7 +10,7 @@ import type { TabParams } from './routes';
 
 type TabName = keyof TabParams;
 
-const TAB_ICONS: Record<TabName, IconName> = {
+const ICONS_BY_TAB: Record<TabName, IconName> = {
   HomeTab: 'home',
   AlbumTab: 'disc',
   TalkTab: 'message-circle',
@@ -68,7 +68,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
       onPress={onPress}
       className="min-h-target min-w-[22%] grow items-center pb-1.5 pt-2.5 active:opacity-70"
     >
-      <Icon name={TAB_ICONS[name]} color={color} />
+      <Icon name={ICONS_BY_TAB[name]} color={color} />
       <Text variant="tab" color={color} isBold={isSelected}>
         {label}
       </Text>

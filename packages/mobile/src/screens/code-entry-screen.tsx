@@ -11,7 +11,7 @@ import { TextField } from '../components/text-field';
 import { useSignInErrorMessage } from '../hooks/use-error-message';
 import { useAppNavigation, type RouteProps } from '../navigation/routes';
 import { sendSignInCode, signInWithCode } from '../stores/sign-in-actions';
-import { showToast } from '../stores/toast-store';
+import { showSuccessToast } from '../stores/toast-store';
 
 export function CodeEntryScreen({ route }: RouteProps<'CodeEntry'>): ReactNode {
   const { email } = route.params;
@@ -22,7 +22,7 @@ export function CodeEntryScreen({ route }: RouteProps<'CodeEntry'>): ReactNode {
   const signIn = useMutation({ mutationFn: (code: string) => signInWithCode(email, code) });
   const resendCode = useMutation({
     mutationFn: () => sendSignInCode(email),
-    onSuccess: () => showToast(t('codeResent')),
+    onSuccess: () => showSuccessToast(t('codeResent')),
   });
   const signInError = useSignInErrorMessage(signIn.error);
   const resendError = useSignInErrorMessage(resendCode.error);

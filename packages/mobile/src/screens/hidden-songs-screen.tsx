@@ -16,7 +16,7 @@ import { useSongText } from '../hooks/use-song-text';
 import { useIsStackedLayout } from '../hooks/use-text-size';
 import { useAppNavigation } from '../navigation/routes';
 import { setSongHidden, useHiddenSongs } from '../services/api/song-queries';
-import { showToast } from '../stores/toast-store';
+import { showSuccessToast } from '../stores/toast-store';
 import { SIZES } from '../theme';
 
 export function HiddenSongsScreen(): ReactNode {
@@ -52,7 +52,7 @@ function HiddenSongCard({ song }: { song: Song }): ReactNode {
   const layout = useIsStackedLayout() ? 'flex-col' : 'flex-row items-center';
   const restoration = useMutation({
     mutationFn: () => setSongHidden(song.id, false),
-    onSuccess: () => showToast(t('songDetail:hide.restored')),
+    onSuccess: () => showSuccessToast(t('songDetail:hide.restored')),
   });
   const errorMessage = useErrorMessage(restoration.error);
   return (

@@ -23,7 +23,7 @@ import { renewFamilyConnection, startFamilyConnection } from './family-connectio
 import { familyDataCleared, waitForHydration } from './persisted-store';
 import { startPersonMessagesSync } from './person-messages-store';
 import { usePersonModeStore } from './person-mode-store';
-import { isPlaybackActive, stopPlayback, usePlayerStore } from './player-store';
+import { isPlaybackActive, stopTrack, usePlayerStore } from './player-store';
 import { refreshDeviceLanguage } from './preferences-store';
 import { startPurchaseSync } from './purchase-sync';
 import { startPushNotifications } from './push-notifications';
@@ -41,7 +41,7 @@ export async function startApp(): Promise<void> {
   AppState.addEventListener('change', handleAppStateChange);
   // Android keeps the app running in the background, where a playlist that arrives would start.
   usePlayerStore.subscribe((player) => {
-    if (isPlaybackActive(player) && AppState.currentState === 'background') stopPlayback();
+    if (isPlaybackActive(player) && AppState.currentState === 'background') stopTrack();
   });
   useConnectivityStore.subscribe(({ isOnline }) => {
     onlineManager.setOnline(isOnline);
@@ -50,10 +50,10 @@ export async function startApp(): Promise<void> {
   familyAccessLost.subscribe(refreshActiveAccount);
   sessionEnded.subscribe(() => {
     // Person mode outlives the session, and its playback controls stay on screen.
-    if (!usePersonModeStore.getState().isActive) stopPlayback();
+    if (!usePersonModeStore.getState().isActive) stopTrack();
   });
   familyDataCleared.subscribe(() => {
-    stopPlayback();
+    stopTrack();
     queryClient.removeQueries();
   });
 
@@ -88,7 +88,7 @@ function deleteTemporaryFiles(): void {
 function handleAppStateChange(state: AppStateStatus): void {
   focusManager.setFocused(state === 'active');
   // expo-audio would otherwise resume the sound on return, perhaps hours later.
-  if (state === 'background') stopPlayback();
+  if (state === 'background') stopTrack();
   if (state === 'active') {
     refreshDeviceLanguage();
     checkConnection().catch(logError);

@@ -20,7 +20,7 @@ export const useExportStore = create<AlbumExport>(() => ({ status: 'idle' }));
 let controller = new AbortController();
 
 familyDataCleared.subscribe(() => {
-  cancelExport();
+  abortAlbumExport();
   deleteArchive();
 });
 
@@ -43,7 +43,7 @@ export async function exportAlbum(): Promise<void> {
   }
 }
 
-export function cancelExport(): void {
+export function abortAlbumExport(): void {
   if (!isDownloading()) return;
   controller.abort();
   setExport({ status: 'idle' });

@@ -2,7 +2,7 @@ import { requestMicrophonePermission } from '../services/audio/microphone';
 import { logError } from '../services/errors/log-error';
 import { registerTap } from '../services/input/tap-guard';
 import { createPersistedStore } from './persisted-store';
-import { stopPlayback } from './player-store';
+import { stopTrack } from './player-store';
 import { clearPlaylist } from './playlist-store';
 
 /** Device scope, so that neither a restart nor an ended session leaves person mode. */
@@ -19,14 +19,14 @@ export const usePersonModeStore = createPersistedStore({
  */
 export function startPersonMode(): void {
   registerTap();
-  stopPlayback();
+  stopTrack();
   requestMicrophonePermission()
     .finally(() => usePersonModeStore.setState({ isActive: true }))
     .catch(logError);
 }
 
 export function endPersonMode(): void {
-  stopPlayback();
+  stopTrack();
   usePersonModeStore.setState({ isActive: false });
   // The playlist is not synchronised outside the mode, so it would miss a song hidden later.
   clearPlaylist();

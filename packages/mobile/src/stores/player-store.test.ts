@@ -1,11 +1,11 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { startAudioStream } from '../services/audio/audio-stream';
-import { playTrack, stopPlayback, trackFinished, usePlayerStore } from './player-store';
+import { playTrack, stopTrack, trackFinished, usePlayerStore } from './player-store';
 
 vi.mock('../services/audio/audio-stream', () => ({ startAudioStream: vi.fn() }));
 vi.mock('./connectivity-store', () => ({
   checkConnection: async () => true,
-  isOnline: () => true,
+  isDeviceOnline: () => true,
 }));
 
 const TRACK = { url: 'https://example.com/furusato.mp3', song: { id: 'furusato' } } as never;
@@ -18,7 +18,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  stopPlayback();
+  stopTrack();
   vi.useRealTimers();
 });
 
@@ -47,7 +47,7 @@ test('a track that reaches its end is reported as finished', async () => {
 
 test('a stopped track is not reported as finished', async () => {
   await startTrack();
-  stopPlayback();
+  stopTrack();
   expect(onFinished).not.toHaveBeenCalled();
 });
 
@@ -59,7 +59,7 @@ test('a new track stops the previous one', async () => {
 
 test('a track that is stopped before it opens makes no sound', async () => {
   playTrack(TRACK);
-  stopPlayback();
+  stopTrack();
   await vi.advanceTimersByTimeAsync(0);
   expect(startAudioStream).not.toHaveBeenCalled();
 });
@@ -72,7 +72,7 @@ test('a stream that makes no progress for 20 seconds times out', async () => {
 
 test('a track that a subscriber stops while it is loading opens no stream', async () => {
   const unsubscribe = usePlayerStore.subscribe(({ status }) => {
-    if (status === 'loading') stopPlayback();
+    if (status === 'loading') stopTrack();
   });
   playTrack(TRACK);
   unsubscribe();

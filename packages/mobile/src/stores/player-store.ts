@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { startAudioStream } from '../services/audio/audio-stream';
 import { logError } from '../services/errors/log-error';
 import { createEmitter } from '../services/events/emitter';
-import { checkConnection, isOnline } from './connectivity-store';
+import { checkConnection, isDeviceOnline } from './connectivity-store';
 
 /** `url` identifies the track: a song's preview, or a member's recording of it. */
 export interface Track {
@@ -54,14 +54,14 @@ export function playTrack(track: Track): void {
   });
 }
 
-export function stopPlayback(): void {
+export function stopTrack(): void {
   closeStream();
   usePlayerStore.setState(IDLE_STATE);
 }
 
 /** Stops playback only if the current track belongs to `songId`. */
 export function stopSongPlayback(songId: string): void {
-  if (usePlayerStore.getState().track?.song.id === songId) stopPlayback();
+  if (usePlayerStore.getState().track?.song.id === songId) stopTrack();
 }
 
 async function openStream(track: Track, expectedId: number): Promise<void> {
@@ -87,7 +87,7 @@ function failPlayback(failure: PlaybackFailure): void {
 function restartStallTimer(): void {
   clearTimeout(stallTimer);
   stallTimer = setTimeout(() => {
-    if (usePlayerStore.getState().status === 'interrupted') stopPlayback();
+    if (usePlayerStore.getState().status === 'interrupted') stopTrack();
     else failPlayback('timeout');
   }, LIMITS.requestTimeoutMs);
 }
@@ -95,7 +95,7 @@ function restartStallTimer(): void {
 function handleStreamStatus(track: Track, stream: AudioStatus): void {
   const positionSeconds = Math.min(stream.currentTime, LIMITS.previewSeconds);
   if (stream.error) {
-    failPlayback(isOnline() ? 'playback_failed' : 'offline');
+    failPlayback(isDeviceOnline() ? 'playback_failed' : 'offline');
   } else if (stream.didJustFinish || positionSeconds === LIMITS.previewSeconds) {
     closeStream();
     usePlayerStore.setState({ status: 'finished', positionSeconds });

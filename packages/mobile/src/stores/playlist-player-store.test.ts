@@ -1,8 +1,8 @@
 import type { PlaylistItem } from '@anouta/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { stopPlayback, trackFinished, usePlayerStore } from './player-store';
+import { stopTrack, trackFinished, usePlayerStore } from './player-store';
 import { openPlaylist, skipSong, usePlaylistPlayerStore } from './playlist-player-store';
-import { usePlaylistStore } from './playlist-store';
+import { usePersonPlaylistStore } from './playlist-store';
 
 vi.mock('@react-native-async-storage/async-storage', async () => ({
   default: (await import('../../../../test/support/memory-storage')).createMemoryStorage(),
@@ -18,7 +18,7 @@ const ITEMS = ['a', 'b', 'c', 'd'].map(
 const FOUR_HOURS_AGO = Date.now() - 4 * 60 * 60_000;
 
 function startPlaylist(items = ITEMS, fetchedAt = Date.now()) {
-  usePlaylistStore.setState({ items, fetchedAt, isSettled: true });
+  usePersonPlaylistStore.setState({ items, fetchedAt, isSettled: true });
   onTestFinished(openPlaylist());
 }
 
@@ -53,20 +53,20 @@ test('three consecutive failures stop the playlist', () => {
 test('a reordered playlist does not interrupt the current song', () => {
   startPlaylist();
   const { track } = usePlayerStore.getState();
-  usePlaylistStore.setState({ items: [...ITEMS].reverse() });
+  usePersonPlaylistStore.setState({ items: [...ITEMS].reverse() });
   expect(usePlayerStore.getState().track).toBe(track);
 });
 
 test('removing a stopped song starts no sound', () => {
   startPlaylist();
-  stopPlayback();
-  usePlaylistStore.setState({ items: ITEMS.slice(1) });
+  stopTrack();
+  usePersonPlaylistStore.setState({ items: ITEMS.slice(1) });
   expect(getTrackUrl()).toBeUndefined();
 });
 
 test('a playlist that arrives after a failure starts no sound', () => {
   startPlaylist([]);
-  usePlaylistStore.setState({ items: ITEMS });
+  usePersonPlaylistStore.setState({ items: ITEMS });
   expect(getTrackUrl()).toBeUndefined();
 });
 

@@ -3,12 +3,12 @@ import { create } from 'zustand';
 import {
   isPlaybackActive,
   playTrack,
-  stopPlayback,
+  stopTrack,
   trackFinished,
   usePlayerStore,
   type PlayerState,
 } from './player-store';
-import { listPlayableItems, refreshPlaylist, usePlaylistStore } from './playlist-store';
+import { listPlayableItems, refreshPlaylist, usePersonPlaylistStore } from './playlist-store';
 
 const MAX_CONSECUTIVE_FAILURES = 3;
 
@@ -37,13 +37,13 @@ export function openPlaylist(): () => void {
   const unsubscribers = [
     trackFinished.subscribe(() => skipSong(1)),
     usePlayerStore.subscribe(handlePlayerChange),
-    usePlaylistStore.subscribe(handlePlaylistChange),
+    usePersonPlaylistStore.subscribe(handlePlaylistChange),
   ];
   handlePlaylistChange();
 
   return () => {
     for (const unsubscribe of unsubscribers) unsubscribe();
-    stopPlayback();
+    stopTrack();
     currentIndex = 0;
     skipDirection = 1;
     failureCount = 0;
@@ -77,7 +77,7 @@ function selectCurrentItem(): PlaylistItem | null {
   const items = listPlayableItems();
   if (items.length === 0) {
     setPlaylistPlayerState({
-      status: usePlaylistStore.getState().isSettled ? 'unavailable' : 'loading',
+      status: usePersonPlaylistStore.getState().isSettled ? 'unavailable' : 'loading',
     });
     return null;
   }
@@ -98,7 +98,7 @@ function handlePlaylistChange(): void {
 /** The family hid or deleted the current song, so its successor now has `currentIndex`. */
 function replaceRemovedSong(): void {
   const wasPlaying = isPlaybackActive(usePlayerStore.getState());
-  stopPlayback();
+  stopTrack();
   if (wasPlaying) playCurrentSong();
   else selectCurrentItem();
 }

@@ -1,12 +1,12 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { setAppServices } from '../services/app-services';
 import { startCapture } from '../services/audio/microphone';
-import { stopPlayback } from './player-store';
+import { stopTrack } from './player-store';
 import { discardRecording, recordClip, stopRecording, useRecorderStore } from './recorder-store';
 
 vi.mock('../services/audio/microphone', () => ({ startCapture: vi.fn() }));
 vi.mock('../services/errors/log-error');
-vi.mock('./player-store', () => ({ stopPlayback: vi.fn() }));
+vi.mock('./player-store', () => ({ stopTrack: vi.fn() }));
 
 const OPTIONS = { minSeconds: 3, maxSeconds: 10, canPrompt: true };
 let events: string[];
@@ -55,7 +55,7 @@ test('recording ends by itself at maxSeconds', async () => {
 
 test('starting a recording stops playback', () => {
   recordClip(OPTIONS);
-  expect(stopPlayback).toHaveBeenCalledOnce();
+  expect(stopTrack).toHaveBeenCalledOnce();
 });
 
 test('a clip shorter than minSeconds is refused and deleted', async () => {

@@ -3,7 +3,7 @@ import { getAppServices } from '../services/app-services';
 import { startCapture, type Capture, type CaptureStatus } from '../services/audio/microphone';
 import { AppError, type FailureReason } from '../services/errors/app-error';
 import { logError } from '../services/errors/log-error';
-import { stopPlayback } from './player-store';
+import { stopTrack } from './player-store';
 
 const POLL_INTERVAL_MS = 80;
 
@@ -43,7 +43,7 @@ let latestRecording: Promise<string | null> = Promise.resolve(null);
  */
 export function recordClip(options: RecordingOptions): Promise<string | null> {
   discardRecording();
-  stopPlayback();
+  stopTrack();
   const attempt = { ...options, isStopRequested: false };
   currentAttempt = attempt;
   setRecorderState({ status: 'starting' });

@@ -20,7 +20,7 @@ export interface PersonAction {
   onPress: () => void;
 }
 
-export function PillButton({
+export function WideButton({
   label,
   icon,
   onPress,

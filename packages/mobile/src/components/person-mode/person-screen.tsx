@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePersonNavigation } from '../../navigation/person-mode-routes';
-import { PillButton, type PersonAction } from './person-buttons';
+import { WideButton, type PersonAction } from './person-buttons';
 
 export const PERSON_GUTTER = 12;
 const MIN_REGULAR_HEIGHT = 700;
@@ -34,5 +34,5 @@ export function useMenuAction(): PersonAction {
 }
 
 export function MenuButton(): ReactNode {
-  return <PillButton {...useMenuAction()} />;
+  return <WideButton {...useMenuAction()} />;
 }

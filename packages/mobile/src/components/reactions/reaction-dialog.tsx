@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resolveSong } from '../../stores/album-store';
 import { removeReaction } from '../../stores/reaction-actions';
-import { showToast } from '../../stores/toast-store';
+import { showSuccessToast } from '../../stores/toast-store';
 import { ConfirmDialog } from '../confirm-dialog';
 import { NoteDialog } from './note-dialog';
 
@@ -29,7 +29,7 @@ export function ReactionDialog({
 
   function confirmDeletion(): void {
     removeReaction(reaction, song);
-    showToast(t('undone'));
+    showSuccessToast(t('undone'));
     onClose();
   }
 

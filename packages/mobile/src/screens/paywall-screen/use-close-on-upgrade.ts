@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useFamily } from '../../stores/account-store';
-import { showToast } from '../../stores/toast-store';
+import { showSuccessToast } from '../../stores/toast-store';
 
 /** Goes back when a plan starts, whether by this purchase, a retried receipt or another member. */
 export function useCloseOnUpgrade(): void {
@@ -13,7 +13,7 @@ export function useCloseOnUpgrade(): void {
 
   useEffect(() => {
     if (previousPlan.current === 'free' && plan !== 'free') {
-      showToast(t(`started.${plan}`));
+      showSuccessToast(t(`started.${plan}`));
       navigation.goBack();
     }
     previousPlan.current = plan;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EndButton } from '../../components/person-mode/end-button';
 import { GentleNotice } from '../../components/person-mode/gentle-notice';
-import { PillButton } from '../../components/person-mode/person-buttons';
+import { WideButton } from '../../components/person-mode/person-buttons';
 import { PersonScreen } from '../../components/person-mode/person-screen';
 
 /** Shown after a render error. It has its own End, in case the menu is what fails. */
@@ -11,7 +11,7 @@ export function RecoveryScreen({ onRecover }: { onRecover: () => void }): ReactN
   return (
     <PersonScreen>
       <GentleNotice icon="home" message={t('notice.renderError')} />
-      <PillButton isPrimary label={t('menu')} icon="home" onPress={onRecover} />
+      <WideButton isPrimary label={t('menu')} icon="home" onPress={onRecover} />
       <EndButton />
     </PersonScreen>
   );

@@ -7,7 +7,7 @@ import { CircleButton } from '../../components/person-mode/person-buttons';
 import { Sleeve } from '../../components/sleeve';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useSongText } from '../../hooks/use-song-text';
-import { isPlaybackActive, stopPlayback, usePlayerStore } from '../../stores/player-store';
+import { isPlaybackActive, stopTrack, usePlayerStore } from '../../stores/player-store';
 
 interface SongViewProps {
   song: Song;
@@ -45,7 +45,7 @@ export function PlaybackButton({ onPlay }: { onPlay: () => void }): ReactNode {
         label={t(action)}
         icon={action}
         isLoading={isLoading}
-        onPress={isActive ? stopPlayback : onPlay}
+        onPress={isActive ? stopTrack : onPlay}
       />
       {isActive && <KeepAwake />}
     </>

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GentleNotice } from '../../components/person-mode/gentle-notice';
-import { PillButton } from '../../components/person-mode/person-buttons';
+import { WideButton } from '../../components/person-mode/person-buttons';
 import { MenuButton, PersonScreen } from '../../components/person-mode/person-screen';
 import { TransportScreen } from '../../components/person-mode/transport-screen';
 import { usePersonNavigation } from '../../navigation/person-mode-routes';
@@ -54,14 +54,14 @@ function SongsUnavailable(): ReactNode {
       <MenuButton />
       <GentleNotice icon="coffee" message={t('notice.songsUnavailable')} />
       {hasMessages && (
-        <PillButton
+        <WideButton
           isPrimary
           label={t('messages')}
           icon="mail"
           onPress={() => navigation.replace('Messages')}
         />
       )}
-      <PillButton label={t('onceMore')} icon="rotate-cw" onPress={retryPlaylist} />
+      <WideButton label={t('onceMore')} icon="rotate-cw" onPress={retryPlaylist} />
     </PersonScreen>
   );
 }

@@ -3,12 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { MenuButton, PersonScreen } from '../../components/person-mode/person-screen';
 import { useSongDetail } from '../../services/api/song-queries';
 import { getCandidateSong } from '../../stores/hum-store';
-import {
-  isPlaybackActive,
-  playTrack,
-  stopPlayback,
-  usePlayerStore,
-} from '../../stores/player-store';
+import { isPlaybackActive, playTrack, stopTrack, usePlayerStore } from '../../stores/player-store';
 import { useLanguage } from '../../stores/preferences-store';
 import { PlaybackButton, SongView } from './song-view';
 import { SongsButton } from './songs-button';
@@ -22,7 +17,7 @@ export function VoiceMatch({ candidate }: { candidate: Candidate }): ReactNode {
   const verse = verses.find((lyrics) => lyrics.language === language) ?? verses.at(0);
   const isPlaying = usePlayerStore(isPlaybackActive);
   const hasPlaybackFailed = usePlayerStore((player) => player.status === 'failed');
-  useEffect(() => stopPlayback, []);
+  useEffect(() => stopTrack, []);
 
   if (hasPlaybackFailed) return <SongsInvitation />;
   return (

@@ -1,7 +1,7 @@
 import type { Candidate } from '@anouta/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PillButton } from '../../components/person-mode/person-buttons';
+import { WideButton } from '../../components/person-mode/person-buttons';
 import { isQuotaExhausted, useAccountStore } from '../../stores/account-store';
 import { useSessionStore } from '../../stores/session-store';
 import { selectMatch } from './select-match';
@@ -34,7 +34,7 @@ export function VoiceSearchScreen(): ReactNode {
   return (
     <SongsInvitation icon="heart" message={t('notice.noMatch')}>
       {canSearch && (
-        <PillButton
+        <WideButton
           label={t('singAgain')}
           icon="mic"
           onPress={() => setState({ status: 'recording' })}

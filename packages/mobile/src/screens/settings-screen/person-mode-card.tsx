@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { useFamily } from '../../stores/account-store';
-import { cancelExport } from '../../stores/export-store';
+import { abortAlbumExport } from '../../stores/export-store';
 import { startPersonMode } from '../../stores/person-mode-store';
 
 function handleStart(): void {
   // A finished export would open the share sheet over person mode.
-  cancelExport();
+  abortAlbumExport();
   startPersonMode();
 }
 

@@ -17,7 +17,7 @@ import { getFailureReason } from '../../services/errors/app-error';
 import { saveToAlbum } from '../../stores/album-actions';
 import { useAlbumItem } from '../../stores/queue-overlay';
 import { useHasLocalReaction } from '../../stores/reaction-queue-store';
-import { showToast } from '../../stores/toast-store';
+import { showSuccessToast } from '../../stores/toast-store';
 import { usePlanGuard } from './use-plan-guard';
 
 /** "Save to album", or the link to the reactions of a song that is saved. */
@@ -55,7 +55,7 @@ function SaveButton({ songId }: { songId: string }): ReactNode {
   const runWithPlan = usePlanGuard();
   const saving = useMutation({
     mutationFn: saveToAlbum,
-    onSuccess: () => showToast(t('saved')),
+    onSuccess: () => showSuccessToast(t('saved')),
     onError(error) {
       const reason = getFailureReason(error);
       if (reason === 'plan_required') openPaywall(reason, () => saving.mutate(songId));

@@ -10,7 +10,7 @@ import { deleteFamilySong } from '../../services/api/take-queries';
 import { getFailureReason } from '../../services/errors/app-error';
 import { useUser } from '../../stores/account-store';
 import { stopSongPlayback } from '../../stores/player-store';
-import { showToast } from '../../stores/toast-store';
+import { showSuccessToast } from '../../stores/toast-store';
 
 /** Shown for a song that the family added, to the member who added it and to the owner. */
 export function DeleteSongButton({ song }: { song: Song }): ReactNode {
@@ -25,7 +25,7 @@ export function DeleteSongButton({ song }: { song: Song }): ReactNode {
   function handleDeleted(): void {
     setIsConfirming(false);
     stopSongPlayback(song.id);
-    showToast(t('deleteSong.done'));
+    showSuccessToast(t('deleteSong.done'));
     if (navigation.isFocused()) navigation.goBack();
   }
 

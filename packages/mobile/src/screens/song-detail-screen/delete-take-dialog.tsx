@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/confirm-dialog';
 import { deleteTake } from '../../services/api/take-queries';
 import { stopSongPlayback } from '../../stores/player-store';
-import { showToast } from '../../stores/toast-store';
+import { showSuccessToast } from '../../stores/toast-store';
 
 export function DeleteTakeDialog({
   take,
@@ -19,7 +19,7 @@ export function DeleteTakeDialog({
     mutationFn: deleteTake,
     onSuccess() {
       if (take.recordingUrl !== null) stopSongPlayback(take.songId);
-      showToast(t('deleteTake.done'));
+      showSuccessToast(t('deleteTake.done'));
     },
   });
   return (

@@ -10,7 +10,7 @@ import { Text } from '../../components/text';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { removeReaction } from '../../stores/reaction-actions';
 import { getSyncState, useQueuedReaction } from '../../stores/reaction-queue-store';
-import { showToast } from '../../stores/toast-store';
+import { showSuccessToast } from '../../stores/toast-store';
 import type { Jot } from './use-jot';
 
 interface JotBarProps {
@@ -33,7 +33,7 @@ export function JotBar({ song, reaction, jot }: JotBarProps): ReactNode {
 
   function undoReaction(): void {
     removeReaction(reaction, song);
-    showToast(t('undone'));
+    showSuccessToast(t('undone'));
   }
 
   return (

@@ -6,14 +6,14 @@ import { Card } from '../../components/card';
 import { ErrorText } from '../../components/error-text';
 import { useErrorMessage } from '../../hooks/use-error-message';
 import { acceptHumOffer, declineHumOffer, useHumStore } from '../../stores/hum-store';
-import { showToast } from '../../stores/toast-store';
+import { showSuccessToast } from '../../stores/toast-store';
 
 export function KeepHumPrompt({ songId }: { songId: string }): ReactNode {
   const { t } = useTranslation('teach');
   const offer = useHumStore((state) => state.offer);
   const acceptance = useMutation({
     mutationFn: acceptHumOffer,
-    onSuccess: () => showToast(t('keepHum.done')),
+    onSuccess: () => showSuccessToast(t('keepHum.done')),
   });
   const errorMessage = useErrorMessage(acceptance.error);
 

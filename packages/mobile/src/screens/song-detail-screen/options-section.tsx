@@ -12,7 +12,7 @@ import { setSongHidden, useSongDetail } from '../../services/api/song-queries';
 import { useUser } from '../../stores/account-store';
 import { removeFromAlbum } from '../../stores/album-actions';
 import { useAlbumItem } from '../../stores/queue-overlay';
-import { showToast } from '../../stores/toast-store';
+import { showSuccessToast } from '../../stores/toast-store';
 import { DeleteSongButton } from './delete-song-button';
 
 export function OptionsSection({ song }: { song: Song }): ReactNode {
@@ -33,7 +33,8 @@ function SuggestionToggle({ songId }: { songId: string }): ReactNode {
   const isHidden = useSongDetail(songId).data?.isHidden ?? false;
   const change = useMutation({
     mutationFn: (shouldHide: boolean) => setSongHidden(songId, shouldHide),
-    onSuccess: (_result, shouldHide) => showToast(t(shouldHide ? 'hide.done' : 'hide.restored')),
+    onSuccess: (_result, shouldHide) =>
+      showSuccessToast(t(shouldHide ? 'hide.done' : 'hide.restored')),
   });
   const errorMessage = useErrorMessage(change.error);
   return (
@@ -55,7 +56,7 @@ function RemoveButton({ songId }: { songId: string }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = useMutation({
     mutationFn: removeFromAlbum,
-    onSuccess: () => showToast(t('remove.done')),
+    onSuccess: () => showSuccessToast(t('remove.done')),
   });
 
   function closeDialog(): void {

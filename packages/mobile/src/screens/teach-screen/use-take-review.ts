@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../hooks/use-error-message';
 import { useAppNavigation } from '../../navigation/routes';
 import { addSungTake } from '../../services/api/take-queries';
-import { stopPlayback } from '../../stores/player-store';
-import { showToast } from '../../stores/toast-store';
+import { stopTrack } from '../../stores/player-store';
+import { showSuccessToast } from '../../stores/toast-store';
 
 /** A take that has been analysed but not saved. `takeId` makes a repeated save idempotent. */
 export interface DraftTake {
@@ -33,7 +33,7 @@ export function useTakeReview(song: Song, { takeId, clipUri }: DraftTake): TakeR
   const saving = useMutation({
     mutationFn: (keepRecording: boolean) =>
       addSungTake(song.id, { takeId, clipUri, keepRecording }),
-    onSuccess: () => showToast(t('review.saved')),
+    onSuccess: () => showSuccessToast(t('review.saved')),
   });
   const saveError = useErrorMessage(saving.error);
 
@@ -47,7 +47,7 @@ export function useTakeReview(song: Song, { takeId, clipUri }: DraftTake): TakeR
   }, [saving.isSuccess, navigation]);
 
   // The clip's file is deleted after the review.
-  useEffect(() => stopPlayback, []);
+  useEffect(() => stopTrack, []);
 
   return {
     isSaving: saving.isPending,

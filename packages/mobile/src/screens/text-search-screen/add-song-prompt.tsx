@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { LinkCard } from '../../components/card';
 import { useOpenFoundSong } from '../../hooks/use-open-found-song';
-import { showToast } from '../../stores/toast-store';
+import { showSuccessToast } from '../../stores/toast-store';
 import { AddSongDialog } from './add-song-dialog';
 
 export function AddSongPrompt({ query }: { query: string }): ReactNode {
@@ -20,7 +20,7 @@ export function AddSongPrompt({ query }: { query: string }): ReactNode {
 
   function handleAdded(song: Song): void {
     setIsDialogOpen(false);
-    showToast(t('addSong.done'));
+    showSuccessToast(t('addSong.done'));
     openSong(song);
   }
 
