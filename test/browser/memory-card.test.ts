@@ -37,7 +37,7 @@ async function openSongAs(user: TestMember) {
 }
 
 async function regenerateCard(page: Page) {
-  await pressButton(page, 'Regenerate');
+  await pressButton(page, 'Rewrite');
   await pressButton(page, 'Write a new card');
 }
 
@@ -61,12 +61,12 @@ test('acceptance 7: a matched song shows a card with 1 story and 3 questions, no
 
 test('the third regeneration is the last that is offered', async () => {
   const page = await openSongAs(await createOwner(server, { isPremium: true }));
-  for (const hint of ['3 regenerations left', '2 regenerations left', '1 regeneration left']) {
+  for (const hint of ['3 rewrites left', '2 rewrites left', '1 rewrite left']) {
     await expectText(page, hint);
     await regenerateCard(page);
   }
-  await expectText(page, 'No regenerations left for this song');
-  expect(await getButton(page, 'Regenerate').count()).toBe(0);
+  await expectText(page, 'No rewrites left for this song');
+  expect(await getButton(page, 'Rewrite').count()).toBe(0);
 });
 
 test('a failed card can be retried', async () => {
@@ -76,7 +76,7 @@ test('a failed card can be retried', async () => {
 
   generateText.mockReset();
   await pressButton(page, 'Try again');
-  await expectText(page, '3 regenerations left');
+  await expectText(page, '3 rewrites left');
 });
 
 test('a failed regeneration keeps the last good card', async () => {

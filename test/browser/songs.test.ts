@@ -69,7 +69,7 @@ test('Song Detail shows the words and credits of a free song', async () => {
   const page = await openHome();
   await searchByWords(page, 'うさぎおいし');
   await pressButton(page, /^Furusato/);
-  await expectHeading(page, 'Words');
+  await expectHeading(page, 'Lyrics');
   await expectText(page, /岡野貞一/);
 });
 

@@ -39,7 +39,8 @@ export function Button({
   isBusy = false,
   className = '',
 }: ButtonProps): ReactNode {
-  const layout = useIsStackedLayout() ? 'flex-col px-3' : 'flex-row gap-2.5 px-5';
+  // With wrapping, the icon moves above a label that needs the whole width.
+  const layout = useIsStackedLayout() ? 'flex-wrap px-3' : 'flex-nowrap px-5';
   const { surface, color } = APPEARANCES[isDisabled ? 'disabled' : variant];
   return (
     <Pressable
@@ -48,7 +49,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`min-h-target max-w-full items-center justify-center rounded-pill border py-2.5 active:opacity-70 ${layout} ${surface} ${className}`}
+      className={`min-h-target max-w-full flex-row items-center justify-center gap-x-2.5 rounded-pill border py-2.5 active:opacity-70 ${layout} ${surface} ${className}`}
     >
       {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
       <Text variant="label" color={color} className="shrink text-center">

@@ -31,20 +31,18 @@ export function LinkCard({
   onPress,
   ...header
 }: CardHeaderProps & { onPress: () => void }): ReactNode {
-  const isStacked = useIsStackedLayout();
+  const spacing = useIsStackedLayout() ? 'gap-0 pr-0.5' : 'gap-1 pr-2';
   return (
     <Pressable
       role="button"
       aria-label={[header.title, header.description].filter(Boolean).join(', ')}
       onPress={() => onPress()}
-      className="min-h-target flex-row items-center gap-1 rounded-card border border-control bg-card py-4 pl-4 pr-2 active:opacity-70"
+      className={`min-h-target flex-row items-center rounded-card border border-control bg-card py-4 pl-4 active:opacity-70 ${spacing}`}
     >
       <View className="flex-1">
         <CardHeader {...header} />
       </View>
-      <View className={isStacked && header.icon ? 'absolute right-2 top-6' : 'relative'}>
-        <Icon name="chevron-right" color="secondary" />
-      </View>
+      <Icon name="chevron-right" color="secondary" />
     </Pressable>
   );
 }
@@ -53,8 +51,8 @@ function CardHeader({ title, icon, description }: CardHeaderProps): ReactNode {
   const isStacked = useIsStackedLayout();
   return (
     <View className="gap-2">
-      <View className={isStacked ? 'gap-2' : 'flex-row items-center gap-3'}>
-        {icon && (
+      <View className="flex-row items-center gap-3">
+        {icon && !isStacked && (
           <View className="h-10 w-10 items-center justify-center rounded-card bg-frame">
             <Icon name={icon} size={22} color="content" />
           </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsStackedLayout } from '../hooks/use-text-size';
 import { Chip } from './chip';
 import type { IconName } from './icon';
 
@@ -19,6 +20,7 @@ export function ChipGroup<Value extends string>({
   onChange,
   className = '',
 }: ChipGroupProps<Value>): ReactNode {
+  const isStacked = useIsStackedLayout();
   return (
     <View
       role="radiogroup"
@@ -32,6 +34,7 @@ export function ChipGroup<Value extends string>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          className={isStacked ? 'grow' : 'grow-0'}
         />
       ))}
     </View>

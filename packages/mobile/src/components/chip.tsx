@@ -10,9 +10,17 @@ interface ChipProps {
   icon?: IconName;
   /** `radio` belongs inside a ChipGroup. `checkbox` stands alone. */
   role?: 'radio' | 'checkbox';
+  className?: string;
 }
 
-export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  icon,
+  role = 'radio',
+  className = '',
+}: ChipProps): ReactNode {
   const color = isSelected ? 'inverse' : 'content';
   const surface = isSelected ? 'border-primary bg-primary' : 'border-control bg-input';
   return (
@@ -21,7 +29,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipP
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-2 rounded-pill border px-4.5 py-2 active:opacity-70 ${surface}`}
+      className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-2 rounded-pill border px-4.5 py-2 active:opacity-70 ${surface} ${className}`}
     >
       {icon && <Icon name={icon} size={22} color={color} />}
       <Text variant="label" color={color} isBold={isSelected} className="shrink">

@@ -61,7 +61,7 @@ export function FormScreen({
           isVisible
           isDestructive
           title={t('form.discardTitle')}
-          confirmLabel={t('form.discard')}
+          confirmLabel={t('common:discard')}
           onConfirm={() => navigation.dispatch(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SIZES } from '../theme';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { ScreenTitle } from './screen-title';
@@ -23,8 +23,11 @@ export function ListScreen<Item>({
   header,
   onBack,
   footer,
+  renderItem,
   ...listProps
 }: ListScreenProps<Item>): ReactNode {
+  // FlashList narrows its cells one render after the window, too late for text that measures itself.
+  const itemStyle = { maxWidth: useWindowDimensions().width - 2 * SIZES.gutter };
   return (
     <ScreenFrame onBack={onBack} footer={footer}>
       <FlashList
@@ -38,6 +41,7 @@ export function ListScreen<Item>({
             {header}
           </View>
         }
+        renderItem={(info) => <View style={itemStyle}>{renderItem?.(info)}</View>}
         {...listProps}
       />
     </ScreenFrame>

@@ -20,8 +20,8 @@ export function Notice({ message, icon = 'info', children }: NoticeProps): React
   const isStacked = useIsStackedLayout();
   return (
     <Card>
-      <View role="status" className={isStacked ? 'gap-2' : 'flex-row items-center gap-3'}>
-        <Icon name={icon} color="secondary" />
+      <View role="status" className="flex-row items-center gap-3">
+        {!isStacked && <Icon name={icon} color="secondary" />}
         <Text variant="caption" color="content" className="shrink">
           {message}
         </Text>

@@ -11,9 +11,11 @@ interface PostFooterProps {
 export function PostFooter({ status, children }: PostFooterProps): ReactNode {
   const isStacked = useIsStackedLayout();
   return (
-    <View className={isStacked ? 'gap-3' : 'flex-row items-center gap-2'}>
+    <View
+      className={`-mb-1.5 flex-row items-center justify-end gap-2 ${isStacked ? 'flex-wrap' : 'flex-nowrap'}`}
+    >
       <View className="shrink grow">{status}</View>
-      <View className="-mb-1.5 flex-row justify-end gap-1">{children}</View>
+      <View className="flex-row gap-1">{children}</View>
     </View>
   );
 }

@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSongText } from '../hooks/use-song-text';
-import { useIsStackedLayout } from '../hooks/use-text-size';
+import { useTextSize } from '../hooks/use-text-size';
 import { Icon } from './icon';
 import { Sleeve } from './sleeve';
 import { Text } from './text';
 
-/** Shares of the screen width that leave the last visible sleeve clipped by the edge. */
+/** A share of the screen width that leaves the last visible sleeve clipped by the edge. */
 const TILE_WIDTH_RATIO = 0.4;
-const STACKED_TILE_WIDTH_RATIO = 0.76;
+/** Wide enough for a long word, such as "Scarborough". */
+const MIN_TILE_WIDTH_EM = 7.6;
 /** A wider screen, such as a tablet's, shows more sleeves rather than larger ones. */
 const MAX_PHONE_WIDTH = 440;
 
@@ -22,8 +23,10 @@ interface SongStripProps {
 /** A horizontal row of sleeves that extends over the page's gutters. */
 export function SongStrip({ songs, onPressSong }: SongStripProps): ReactNode {
   const { width } = useWindowDimensions();
-  const ratio = useIsStackedLayout() ? STACKED_TILE_WIDTH_RATIO : TILE_WIDTH_RATIO;
-  const tileWidth = Math.round(Math.min(width, MAX_PHONE_WIDTH) * ratio);
+  const minTileWidth = useTextSize('caption').fontSize * MIN_TILE_WIDTH_EM;
+  const tileWidth = Math.round(
+    Math.max(minTileWidth, Math.min(width, MAX_PHONE_WIDTH) * TILE_WIDTH_RATIO),
+  );
   return (
     <ScrollView
       horizontal

@@ -15,10 +15,14 @@ export function Toast(): ReactNode {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View className="absolute w-full items-center p-3" style={{ top, pointerEvents: 'none' }}>
+    <View
+      testID="toast"
+      className="absolute w-full px-3 pt-1"
+      style={{ top, pointerEvents: 'none' }}
+    >
       <View
         role="status"
-        className="max-w-full flex-row items-center gap-3 rounded-dialog bg-content px-4 py-3"
+        className="min-h-target flex-row items-center gap-3 rounded-dialog bg-content px-4 py-3"
       >
         <Icon name="check-circle" color="inverse" />
         <Text variant="toolbar" color="inverse" className="shrink">

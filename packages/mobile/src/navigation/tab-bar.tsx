@@ -2,7 +2,7 @@ import type { Song } from '@anouta/core';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../components/icon';
 import { MiniPlayer } from '../components/mini-player';
 import { Text } from '../components/text';
@@ -16,6 +16,9 @@ const ICONS_BY_TAB: Record<TabName, IconName> = {
   TalkTab: 'message-circle',
   SettingsTab: 'settings',
 };
+
+/** iOS has no trait for `tab`, so VoiceOver would not announce it as pressable. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const activeRoute = state.routes[state.index];
@@ -60,7 +63,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
   const color = isSelected ? 'primary' : 'secondary';
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

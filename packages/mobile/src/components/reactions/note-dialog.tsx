@@ -2,6 +2,7 @@ import { LIMITS, noteSchema, type Reaction, type Song } from '@anouta/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { useTextLimit } from '../../hooks/use-text-limit';
 import { useIsStackedLayout } from '../../hooks/use-text-size';
 import { changeReactionNote } from '../../stores/reaction-actions';
@@ -20,7 +21,7 @@ export function NoteDialog({ reaction, song, onClose }: NoteDialogProps): ReactN
   const isStacked = useIsStackedLayout();
   const savedText = reaction.note ?? '';
   const [text, setText] = useState(savedText);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { requestClose, confirmationDialog } = useDiscardConfirmation(text !== savedText, onClose);
   const { counter, lengthError } = useTextLimit(text, LIMITS.maxNoteLength);
 
   function saveNote(): void {
@@ -28,20 +29,7 @@ export function NoteDialog({ reaction, song, onClose }: NoteDialogProps): ReactN
     onClose();
   }
 
-  function requestClose(): void {
-    if (text === savedText) onClose();
-    else setIsConfirmingDiscard(true);
-  }
-
-  if (isConfirmingDiscard) {
-    const resumeEditing = (): void => setIsConfirmingDiscard(false);
-    return (
-      <Dialog isVisible title={t('note.discardTitle')} onClose={resumeEditing}>
-        <Button label={t('note.keepWriting')} onPress={resumeEditing} />
-        <Button label={t('discard')} variant="destructive" onPress={onClose} />
-      </Dialog>
-    );
-  }
+  if (confirmationDialog) return confirmationDialog;
 
   const buttons = (
     <View className={isStacked ? 'gap-4' : 'flex-row gap-2'}>

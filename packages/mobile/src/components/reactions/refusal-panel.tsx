@@ -34,7 +34,7 @@ export function RefusalPanel({ item }: { item: QueuedReaction }): ReactNode {
         onPress={() => retryRefusedReaction(item)}
       />
       <Button
-        label={t('discard')}
+        label={t('common:discard')}
         variant="destructive"
         onPress={() => removeQueuedReaction(item.reaction.id)}
       />

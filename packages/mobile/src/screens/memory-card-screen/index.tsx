@@ -16,11 +16,11 @@ export function MemoryCardScreen({ route }: RouteProps<'MemoryCard'>): ReactNode
   const navigation = useAppNavigation();
   const { song } = route.params;
   const { title, artist } = useSongText(song);
-  const layout = useIsStackedLayout() ? 'flex-col items-start' : 'flex-row items-center';
+  const layout = useIsStackedLayout() ? 'flex-wrap' : 'flex-nowrap';
   const track = song.previewUrl === null ? null : { url: song.previewUrl, song };
   return (
     <Screen onBack={navigation.goBack}>
-      <View className={`gap-3 ${layout}`}>
+      <View className={`flex-row items-center gap-3 ${layout}`}>
         <View className="max-w-full shrink grow">
           <ScreenTitle title={title} subtitle={artist} />
         </View>

@@ -3,10 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
+import { SongHero } from '../../components/song-hero';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { useSongDetail } from '../../services/api/song-queries';
 import { CardSection } from './card-section';
-import { HeroSection } from './hero-section';
 import { JotBar } from './jot-bar';
 import { JotSection } from './jot-section';
 import { KeepHumPrompt } from './keep-hum-prompt';
@@ -32,7 +32,7 @@ function SongPage({ song, isHidden }: { song: Song; isHidden: boolean }): ReactN
       onBack={navigation.goBack}
       footer={jot.latestReaction && <JotBar song={song} reaction={jot.latestReaction} jot={jot} />}
     >
-      <HeroSection song={song} />
+      <SongHero song={song} />
       {isHidden && <Notice icon="eye-off" message={t('hide.mark')} />}
       <PlayerSection song={song} />
       <KeepHumPrompt songId={song.id} />

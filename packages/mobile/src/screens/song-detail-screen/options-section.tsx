@@ -1,12 +1,13 @@
 import type { Song } from '@anouta/core';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ConfirmDialog } from '../../components/confirm-dialog';
 import { ErrorText } from '../../components/error-text';
 import { Section } from '../../components/section';
 import { Text } from '../../components/text';
+import { useConfirmedAction } from '../../hooks/use-confirmed-action';
 import { useErrorMessage } from '../../hooks/use-error-message';
 import { setSongHidden, useSongDetail } from '../../services/api/song-queries';
 import { useUser } from '../../stores/account-store';
@@ -53,34 +54,19 @@ function SuggestionToggle({ songId }: { songId: string }): ReactNode {
 
 function RemoveButton({ songId }: { songId: string }): ReactNode {
   const { t } = useTranslation(['album', 'common']);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useMutation({
-    mutationFn: removeFromAlbum,
-    onSuccess: () => showSuccessToast(t('remove.done')),
-  });
-
-  function closeDialog(): void {
-    setIsConfirming(false);
-    removal.reset();
-  }
-
+  const { openDialog, dialogProps } = useConfirmedAction(
+    () => removeFromAlbum(songId),
+    t('remove.done'),
+  );
   return (
     <>
-      <Button
-        label={t('remove.action')}
-        variant="destructive"
-        onPress={() => setIsConfirming(true)}
-      />
+      <Button label={t('remove.action')} variant="destructive" onPress={openDialog} />
       <ConfirmDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         isDestructive
         title={t('remove.title')}
         message={t('remove.message')}
         confirmLabel={t('common:delete')}
-        isBusy={removal.isPending}
-        error={removal.error}
-        onConfirm={() => removal.mutate(songId)}
-        onClose={closeDialog}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import type { Reaction, ReactionType, Song } from '@anouta/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../services/input/tap-guard';
 import { useUser } from '../../stores/account-store';
 import { recordReaction } from '../../stores/reaction-actions';
 import {
@@ -9,8 +10,6 @@ import {
   useReactionQueueStore,
 } from '../../stores/reaction-queue-store';
 import { useTalkStore } from '../../stores/talk-store';
-
-const DOUBLE_TAP_INTERVAL_MS = 700;
 
 export interface Jot {
   /** The reaction jotted last since the screen gained focus, unless it was undone. */

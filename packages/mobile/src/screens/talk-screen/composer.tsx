@@ -38,14 +38,14 @@ export function Composer({ onSent }: { onSent: () => void }): ReactNode {
   }
 
   return (
-    <View>
+    <View className={hasText && !errorMessage ? '-mt-2.5' : 'mt-0'}>
       {errorMessage && (
         <Text variant="toolbar" color="error" isBold={false} role="alert" className="pb-2">
           {errorMessage}
         </Text>
       )}
       {hasText && (
-        <View className="-mt-2.5 flex-row items-center justify-between gap-2">
+        <View className="flex-row items-center justify-between gap-2">
           <PersonModeCheckbox isChecked={draft.forPersonMode} />
           <Text variant="tab" color={lengthError ? 'error' : 'secondary'}>
             {counter}

@@ -6,6 +6,7 @@ import { Button } from '../../components/button';
 import { Dialog } from '../../components/dialog';
 import { ErrorText } from '../../components/error-text';
 import { TextField } from '../../components/text-field';
+import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { useErrorMessage } from '../../hooks/use-error-message';
 import { addFamilySong } from '../../services/api/take-queries';
 import { useSongForm } from './use-song-form';
@@ -21,14 +22,17 @@ export function AddSongDialog({ initialTitle, onAdded, onClose }: AddSongDialogP
   const { draft, errors, updateDraft, validateSong } = useSongForm(initialTitle);
   const creation = useMutation({ mutationFn: addFamilySong });
   const errorMessage = useErrorMessage(creation.error);
+  const hasChanges = draft.title !== initialTitle || draft.artist !== '' || draft.year !== '';
+  const { requestClose, confirmationDialog } = useDiscardConfirmation(hasChanges, onClose);
 
   function submitSong(): void {
     const request = validateSong();
     if (request) creation.mutate(request, { onSuccess: onAdded });
   }
 
+  if (confirmationDialog) return confirmationDialog;
   return (
-    <Dialog isVisible title={t('addSong.prompt')} onClose={onClose}>
+    <Dialog isVisible title={t('addSong.prompt')} onClose={requestClose}>
       <TextField
         label={t('addSong.songTitle')}
         value={draft.title}
@@ -57,7 +61,7 @@ export function AddSongDialog({ initialTitle, onAdded, onClose }: AddSongDialogP
       />
       <ErrorText message={errorMessage} />
       <Button label={t('addSong.submit')} isBusy={creation.isPending} onPress={submitSong} />
-      <Button label={t('common:cancel')} variant="secondary" onPress={onClose} />
+      <Button label={t('common:cancel')} variant="secondary" onPress={requestClose} />
     </Dialog>
   );
 }

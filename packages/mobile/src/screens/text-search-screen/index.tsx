@@ -28,6 +28,7 @@ export function TextSearchScreen(): ReactNode {
           <ErrorText message={inputError} />
         </>
       }
+      keyboardDismissMode="on-drag"
       data={matches}
       keyExtractor={(song) => song.id}
       renderItem={({ item: { matchedLyric, ...song } }) => (

@@ -14,6 +14,11 @@ const NARROW_CHARACTERS: [width: number, characters: string][] = [
   [0.9, 'CDGHNOQUXwくしっゃゅりァェォクタッヌノヒミャリレ'],
   [0.95, 'うえこじらアウオコシソツニネフマムメヨン'],
 ];
+const WIDTHS_BY_CHARACTER = new Map(
+  NARROW_CHARACTERS.flatMap(([width, characters]) =>
+    [...characters].map((character) => [character, width] as const),
+  ),
+);
 const FULL_WIDTH = 1;
 /** Emoji come from a system font, in which they are wider than a kanji. */
 const EMOJI_WIDTH = 1.4;
@@ -21,10 +26,12 @@ const SYMBOL_PATTERN = /[\u2300-\u2bff]/;
 
 /** Returns an upper bound, in em, of the width of `text` without its trailing whitespace. */
 export function estimateTextWidth(text: string): number {
-  return [...splitGraphemes(text.trimEnd())].reduce(
-    (sum, grapheme) => sum + getGraphemeWidth(grapheme),
-    0,
-  );
+  return estimateAdvanceWidth(text.trimEnd());
+}
+
+/** The same bound, with trailing whitespace. */
+export function estimateAdvanceWidth(text: string): number {
+  return [...splitGraphemes(text)].reduce((sum, grapheme) => sum + getGraphemeWidth(grapheme), 0);
 }
 
 /** Also true of any other grapheme of several code units. */
@@ -34,7 +41,5 @@ function isEmoji(grapheme: string): boolean {
 
 function getGraphemeWidth(grapheme: string): number {
   if (isEmoji(grapheme)) return EMOJI_WIDTH;
-  return (
-    NARROW_CHARACTERS.find(([, characters]) => characters.includes(grapheme))?.[0] ?? FULL_WIDTH
-  );
+  return WIDTHS_BY_CHARACTER.get(grapheme) ?? FULL_WIDTH;
 }

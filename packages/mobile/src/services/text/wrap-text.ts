@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { BREAK_RULES, getBreakCost, type BreakRule } from './line-break-rules';
-import { estimateTextWidth } from './text-width';
+import { estimateAdvanceWidth, estimateTextWidth } from './text-width';
 
 /** How many UTF-16 code units a rule sees on each side of a possible break. */
 const CONTEXT_LENGTH = 4;
@@ -36,19 +36,26 @@ export function joinLines(lines: string[]): string {
 
 /** For each segment, the best end of a line that starts with it. */
 function findLineBreaks(segments: string[], maxWidthEm: number): LineBreak[] {
+  const metrics = segments.map((segment) => ({
+    width: estimateTextWidth(segment),
+    advanceWidth: estimateAdvanceWidth(segment),
+    breakCost: getBreakCost(segment),
+    endsLine: segment.includes('\n'),
+  }));
   const lineBreaks = segments.map((_, index) => ({ endIndex: index + 1, totalCost: Infinity }));
   for (let startIndex = segments.length - 1; startIndex >= 0; startIndex--) {
-    let line = '';
+    let offset = 0;
     for (let endIndex = startIndex + 1; endIndex <= segments.length; endIndex++) {
-      line += segments[endIndex - 1];
-      const unusedRatio = 1 - estimateTextWidth(line) / maxWidthEm;
+      const { width, advanceWidth, breakCost, endsLine } = metrics[endIndex - 1];
+      const unusedRatio = 1 - (offset + width) / maxWidthEm;
       if (unusedRatio < 0 && endIndex > startIndex + 1) break;
 
       const remainingCost = lineBreaks.at(endIndex)?.totalCost ?? 0;
-      const totalCost = LINE_COST + unusedRatio ** 2 + getBreakCost(line) + remainingCost;
+      const totalCost = LINE_COST + unusedRatio ** 2 + breakCost + remainingCost;
       if (totalCost <= lineBreaks[startIndex].totalCost)
         lineBreaks[startIndex] = { endIndex, totalCost };
-      if (line.includes('\n')) break;
+      if (endsLine) break;
+      offset += advanceWidth;
     }
   }
   return lineBreaks;

@@ -1,13 +1,13 @@
 import type { Song } from '@anouta/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Sleeve } from '../../components/sleeve';
-import { Text } from '../../components/text';
-import { useSongText } from '../../hooks/use-song-text';
+import { useSongText } from '../hooks/use-song-text';
+import { Sleeve } from './sleeve';
+import { Text } from './text';
 
 const SLEEVE_HEIGHT_RATIO = 0.23;
 
-export function HeroSection({ song }: { song: Song }): ReactNode {
+export function SongHero({ song }: { song: Song }): ReactNode {
   const { height } = useWindowDimensions();
   const { title, byline } = useSongText(song);
   return (
