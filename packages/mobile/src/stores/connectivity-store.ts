@@ -12,12 +12,12 @@ export function useIsOnline(): boolean {
   return useConnectivityStore((connectivity) => connectivity.isOnline);
 }
 
-export function isOnline(): boolean {
+export function isDeviceOnline(): boolean {
   return useConnectivityStore.getState().isOnline;
 }
 
 function setOnline(value: boolean): void {
-  if (value !== isOnline()) useConnectivityStore.setState({ isOnline: value });
+  if (value !== isDeviceOnline()) useConnectivityStore.setState({ isOnline: value });
 }
 
 export function startConnectivityMonitor(): void {
@@ -29,8 +29,8 @@ export function startConnectivityMonitor(): void {
 
 /** Returns whether the device is online, probing the server first if the hint says it is not. */
 export async function checkConnection(): Promise<boolean> {
-  if (!isOnline()) {
+  if (!isDeviceOnline()) {
     await sendPublicRequest({ url: '/health', timeout: PROBE_TIMEOUT_MS }).catch(logError);
   }
-  return isOnline();
+  return isDeviceOnline();
 }

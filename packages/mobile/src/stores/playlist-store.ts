@@ -9,17 +9,17 @@ import { createSyncTask } from '../services/sync/sync-task';
 import { createPersistedStore, familyDataCleared } from './persisted-store';
 import { getLanguage } from './preferences-store';
 
-interface PlaylistState {
+interface PersonPlaylistState {
   items: PlaylistItem[];
   fetchedAt: number;
   /** False until the first fetch succeeds or fails. */
   isSettled: boolean;
 }
 
-const EMPTY_STATE: PlaylistState = { items: [], fetchedAt: 0, isSettled: false };
+const EMPTY_STATE: PersonPlaylistState = { items: [], fetchedAt: 0, isSettled: false };
 
 /** "Songs of those days". Previews are public, so this copy still plays after the session ends. */
-export const usePlaylistStore = createPersistedStore<PlaylistState>({
+export const usePersonPlaylistStore = createPersistedStore<PersonPlaylistState>({
   name: 'person-playlist',
   version: 1,
   scope: 'family',
@@ -30,9 +30,9 @@ export const usePlaylistStore = createPersistedStore<PlaylistState>({
 const playlistTask = createSyncTask(
   async (signal) => {
     const { items } = await fetchPlaylist(getLanguage(), signal);
-    usePlaylistStore.setState({ items, fetchedAt: Date.now() });
+    usePersonPlaylistStore.setState({ items, fetchedAt: Date.now() });
   },
-  () => usePlaylistStore.setState({ isSettled: true }),
+  () => usePersonPlaylistStore.setState({ isSettled: true }),
 );
 
 export function refreshPlaylist(): void {
@@ -59,12 +59,12 @@ export function startPlaylistSync(): () => void {
 }
 
 export function clearPlaylist(): void {
-  usePlaylistStore.setState(EMPTY_STATE);
+  usePersonPlaylistStore.setState(EMPTY_STATE);
 }
 
 /** Once its URL has expired, a recording is replaced by the song's preview, or else omitted. */
 export function listPlayableItems(): PlaylistItem[] {
-  const { items, fetchedAt } = usePlaylistStore.getState();
+  const { items, fetchedAt } = usePersonPlaylistStore.getState();
   if (Date.now() - fetchedAt < RECORDING_URL_MAX_AGE_MS) return items;
   return items.flatMap((item) => {
     const audioUrl = item.song.previewUrl;

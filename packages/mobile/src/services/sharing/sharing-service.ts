@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-export interface DownloadRequest {
+export interface FileDownloadOptions {
   url: string;
   headers: Record<string, string>;
   fileName: string;
@@ -13,7 +13,7 @@ export interface DownloadRequest {
 export interface SharingService {
   shareText(message: string): Promise<void>;
   /** Streams the response to a file, with no limit on the total time, and returns its URI. */
-  downloadFile(request: DownloadRequest): Promise<string>;
+  downloadFile(options: FileDownloadOptions): Promise<string>;
   /** The file must outlive the call: on Android the receiving app reads it afterwards. */
   shareFile(uri: string, mimeType: string): Promise<void>;
   /** Deletes every downloaded file, partial ones included. */
