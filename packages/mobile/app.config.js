@@ -69,6 +69,8 @@ module.exports = {
     'expo-apple-authentication',
     'expo-font',
     ['expo-audio', { microphonePermission: MICROPHONE_TEXT.en, enableBackgroundPlayback: false }],
+    // Without the scene life cycle, an app that is built with Xcode 27 exits at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['ja', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { SAMPLE_EMAILS, SAMPLE_INVITE_CODE } from '../../dev/server/sample-families';
+import { COLORS } from '../../packages/mobile/src/theme';
 import { createOutputDirectory, MOBILE_DIRECTORY, runExpoTool } from './expo-cli';
 import { listLibraryLicenses } from './library-licenses';
 
@@ -45,6 +46,11 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   test("holds the app's own strings in searchable form", () => {
     expect(bytecode.includes('/search/hum')).toBe(true);
+  });
+
+  test("holds NativeWind's compiled styles", () => {
+    // The value of `bg-memory/[0.08]`, which occurs in no source file.
+    expect(bytecode.includes(`${COLORS.memory}14`)).toBe(true);
   });
 
   test('holds no sample account and no string of a stand-in', () => {

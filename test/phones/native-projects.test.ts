@@ -46,6 +46,10 @@ test('Info.plist does not allow arbitrary plain HTTP', () => {
   expect(readIosFile('Info.plist')).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
 });
 
+test('Info.plist adopts the scene life cycle that the iOS 27 SDK requires', () => {
+  expect(readIosFile('Info.plist')).toContain('<key>UISceneDelegateClassName</key>');
+});
+
 test.each([
   ['ja', 'マイク'],
   ['en', 'microphone'],
