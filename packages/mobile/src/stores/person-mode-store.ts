@@ -1,5 +1,3 @@
-import { requestMicrophonePermission } from '../services/audio/microphone';
-import { logError } from '../services/errors/log-error';
 import { registerTap } from '../services/input/tap-guard';
 import { createPersistedStore } from './persisted-store';
 import { stopTrack } from './player-store';
@@ -13,16 +11,10 @@ export const usePersonModeStore = createPersistedStore({
   initialState: { isActive: false },
 });
 
-/**
- * Asks for the microphone while a family member still holds the phone, because person mode never
- * shows a system prompt. The mode starts whatever the answer.
- */
 export function startPersonMode(): void {
   registerTap();
   stopTrack();
-  requestMicrophonePermission()
-    .finally(() => usePersonModeStore.setState({ isActive: true }))
-    .catch(logError);
+  usePersonModeStore.setState({ isActive: true });
 }
 
 export function endPersonMode(): void {
