@@ -25,13 +25,13 @@ const USAGE = 'Usage: npm run -s identify -- [--json] [--melodies DIR]... CLIP..
 async function identifyClip(
   clip: string,
   catalog: IdentifyCatalog,
-  index: MelodyIndex,
+  indexes: MelodyIndex[],
 ): Promise<ClipResult> {
   const startTime = performance.now();
   const result: ClipResult = { clip, status: 'no_match', candidates: [], ms: 0 };
   try {
     const { pitchLine } = await extractPitchLine(await readFile(clip), 'hum');
-    const tunes = pitchLine ? rankMelodies(pitchLine, [index]) : [];
+    const tunes = pitchLine ? rankMelodies(pitchLine, indexes) : [];
     result.candidates = selectSongCandidates(tunes, catalog.listSongs).map(
       ({ song, confidence }) => ({
         songId: song.id,
@@ -67,9 +67,13 @@ async function runIdentify(): Promise<void> {
   const catalog = options.melodies
     ? await loadDirectoryCatalog(options.melodies)
     : loadBuiltInCatalog();
-  const index = buildMelodyIndex(catalog.melodies);
+  // Takes get an index of their own, as they do on the server.
+  const indexes = [
+    buildMelodyIndex(catalog.melodies.filter((melody) => 'notes' in melody)),
+    buildMelodyIndex(catalog.melodies.filter((melody) => 'pitchLine' in melody)),
+  ];
   for (const clip of clips) {
-    const result = await identifyClip(clip, catalog, index);
+    const result = await identifyClip(clip, catalog, indexes);
     console.log(options.json ? JSON.stringify(result) : formatResult(result));
   }
 }
