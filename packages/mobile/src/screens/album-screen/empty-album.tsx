@@ -27,7 +27,7 @@ export function EmptyAlbum({ filter, onClearFilter }: EmptyAlbumProps): ReactNod
       </EmptyState>
     );
   }
-  // The list is one render behind the store.
+  // The list lags briefly behind the store.
   if (items.length > 0) return null;
   return (
     <EmptyState icon="disc" message={t('empty')}>

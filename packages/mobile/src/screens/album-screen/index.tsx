@@ -1,11 +1,12 @@
 import type { ReactionType } from '@anouta/core';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CacheNotice } from '../../components/cache-notice';
 import { ListScreen } from '../../components/list-screen';
 import { RefusalNotice } from '../../components/reactions/refusal-notice';
+import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAlbumStore, type AlbumItem } from '../../stores/album-store';
 import { useAlbumItems } from '../../stores/queue-overlay';
@@ -20,8 +21,8 @@ export function AlbumScreen(): ReactNode {
   useScrollToTop(listRef);
 
   const { isLoaded, failure } = useAlbumStore();
-  // Deferred, so that a tap in Jot is confirmed before this list is laid out again.
-  const allItems = useDeferredValue(useAlbumItems());
+  // Delayed, so that a tap in Jot is confirmed before this list is laid out again.
+  const allItems = useDebouncedValue(useAlbumItems());
   const hasSongs = allItems.length > 0;
   const [filter, setFilter] = useState<ReactionType | null>(null);
   const items = useMemo(

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CacheNotice } from '../../components/cache-notice';
@@ -9,6 +9,7 @@ import {
   ReactionDialog,
   type ReactionDialogRequest,
 } from '../../components/reactions/reaction-dialog';
+import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { overlayPosts } from '../../stores/queue-overlay';
 import { useReactionQueueStore } from '../../stores/reaction-queue-store';
 import { useTalkStore } from '../../stores/talk-store';
@@ -21,8 +22,8 @@ import { useFeedScroll } from './use-feed-scroll';
 export function TalkScreen(): ReactNode {
   const { t } = useTranslation('talk');
   const { posts: syncedPosts, nextCursor, isLoaded, failure } = useTalkStore();
-  // Deferred, so that a tap in Jot is confirmed before this list is laid out again.
-  const queue = useDeferredValue(useReactionQueueStore((state) => state.queue));
+  // Delayed, so that a tap in Jot is confirmed before this list is laid out again.
+  const queue = useDebouncedValue(useReactionQueueStore((state) => state.queue));
   const posts = useMemo(() => overlayPosts(syncedPosts, queue), [syncedPosts, queue]);
   const { listRef, handleScroll, scrollToTop } = useFeedScroll(posts.at(0)?.id);
   const [dialogRequest, setDialogRequest] = useState<ReactionDialogRequest | null>(null);

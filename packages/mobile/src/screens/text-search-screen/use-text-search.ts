@@ -1,8 +1,9 @@
 import { countCharacters, LIMITS, type SongMatch, type SongMatchList } from '@anouta/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { useSongSearch } from '../../services/api/song-queries';
 
 const DEBOUNCE_MS = 150;
@@ -19,12 +20,7 @@ interface TextSearch {
 export function useTextSearch(): TextSearch {
   const { t } = useTranslation('textSearch');
   const [input, setInput] = useState('');
-  const [debouncedInput, setDebouncedInput] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedInput(input.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [input]);
+  const debouncedInput = useDebouncedValue(input.trim(), DEBOUNCE_MS);
 
   const isTooLong = countCharacters(debouncedInput) > LIMITS.maxQueryLength;
   const query = isTooLong ? '' : debouncedInput;
