@@ -19,7 +19,7 @@ const RECEIPT_URL = '**/plans/receipts';
 
 async function openPaywall(page: Page) {
   await selectTab(page, 'Settings');
-  await pressButton(page, /^Subscription/);
+  await pressButton(page, /^Your plan/);
 }
 
 /** Restarts the app with one of the dev entry's query parameters. */

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { VIEWPORTS } from '../support/browser/open-app';
-import { expectText, getButton } from '../support/browser/page-actions';
+import { expectText, getButton, pressButton, selectTab } from '../support/browser/page-actions';
 import { holdEnd, pressPersonButton, startEndHold } from '../support/browser/person-actions';
 import { startSuiteBrowser } from '../support/browser/suite-browser';
 import { startSuiteServer } from '../support/suite-server';
@@ -151,3 +151,12 @@ test.each(['ja', 'en'] as const)(
     );
   },
 );
+
+test('a refused microphone is explained before person mode starts', async () => {
+  const page = await openApp({ user: await createOwner(server), isMicrophoneAllowed: false });
+  await selectTab(page, 'Settings');
+  await pressButton(page, 'Start person mode');
+  await expectText(page, /^Without the microphone, Find by voice will not work/);
+  await pressButton(page, 'Start anyway');
+  await getButton(page, 'Songs of those days').waitFor();
+});

@@ -148,7 +148,7 @@ test('a song that the catalog lacks is added, with its year as people type it', 
   await fillField(page, 'Year (optional)', '昭和４０年');
   await pressButton(page, 'Add');
   await expectHeading(page, 'Harbour Fair');
-  await expectText(page, 'Choir · 1965');
+  await expectText(page, 'Choir, 1965');
 });
 
 test('a deleted family song leaves the search results', async () => {
@@ -158,4 +158,14 @@ test('a deleted family song leaves the search results', async () => {
   await pressButton(page, 'Delete this song');
   await confirmDeletion(page);
   await expectText(page, 'No songs found.');
+});
+
+test('cancelling Add a song asks before it drops what was typed', async () => {
+  const page = await openApp({ user: await createOwner(server) });
+  await searchByWords(page, 'Harbour Fair Song');
+  await pressButton(page, /^Add a song/);
+  await fillField(page, 'Artist (optional)', 'Choir');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Keep writing');
+  expect(await page.getByRole('textbox', { name: 'Artist (optional)' }).inputValue()).toBe('Choir');
 });

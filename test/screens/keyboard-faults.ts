@@ -24,7 +24,9 @@ export async function listKeyboardDisplays(page: Page): Promise<Display[]> {
 export function hasTextField(page: Page) {
   return page.evaluate(() => {
     const root = document.querySelector('[role=dialog]') ?? document.body;
-    return [...root.querySelectorAll('input, textarea')].some((field) => field.checkVisibility());
+    return [...root.querySelectorAll('input, textarea')].some(
+      (field) => field.checkVisibility() && !field.closest('[aria-hidden=true]'),
+    );
   });
 }
 

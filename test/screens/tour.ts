@@ -8,6 +8,7 @@ import type { TestServer } from '../support/test-server';
 import type { TestMember } from '../support/test-users';
 import { scrollToTop } from './display';
 import { SAMPLE_TEXT } from './sample-text';
+import { findText } from './tour-actions';
 
 export interface TourSetup {
   server: TestServer;
@@ -74,6 +75,9 @@ export async function runTour(
   try {
     for (const step of tour.steps) {
       await visitStep(page, step, await openStep(step, context));
+      if (await findText(page, t('errors:unexpected')).isVisible()) {
+        throw new Error(`The app threw a render error during step "${step.name}".`);
+      }
       await scrollToTop(page);
     }
   } finally {

@@ -7,7 +7,7 @@ import { useSuccessToastStore } from '../stores/toast-store';
 import { Icon } from './icon';
 import { Text } from './text';
 
-/** Displays the message of `showSuccessToast` at the top, clear of the keyboard. Touches pass through. */
+/** Displays the message of `showSuccessToast` below Back, clear of the keyboard. Touches pass through. */
 export function Toast(): ReactNode {
   const isPersonMode = usePersonModeStore((personMode) => personMode.isActive);
   const message = useSuccessToastStore((toast) => (isPersonMode ? null : toast.message));
@@ -17,7 +17,7 @@ export function Toast(): ReactNode {
   return (
     <View
       testID="toast"
-      className="absolute w-full px-3 pt-1"
+      className="absolute mt-target w-full px-3 pt-2"
       style={{ top, pointerEvents: 'none' }}
     >
       <View

@@ -15,5 +15,7 @@ export function useSongText(song: Song): SongText {
   const isEnglish = useLanguage() === 'en';
   const title = (isEnglish && song.titleEn) || song.title;
   const artist = (isEnglish && song.artistEn) || song.artist;
-  return { title, artist, byline: [artist, song.year].filter(Boolean).join(t('separator')) };
+  const { year } = song;
+  if (year === null) return { title, artist, byline: artist };
+  return { title, artist, byline: t(artist ? 'byline' : 'year', { artist, year }) };
 }

@@ -7,7 +7,7 @@ import { useLanguage } from '../../stores/preferences-store';
 import { Text } from '../text';
 
 export function SettingHeading({ setting }: { setting: CardSetting }): ReactNode {
-  const { t } = useTranslation('memoryCard');
+  const { t } = useTranslation(['memoryCard', 'common']);
   const { year, age, region, framing } = setting;
   const eraYear = useEraYear(year);
   const place = REGION_NAMES[region][useLanguage()];
@@ -16,7 +16,7 @@ export function SettingHeading({ setting }: { setting: CardSetting }): ReactNode
   return (
     <View accessible className="border-b border-memory/30 pb-4">
       <View className="flex-row flex-wrap items-baseline gap-x-3">
-        <Text variant="title">{t('year', { year })}</Text>
+        <Text variant="title">{t('common:year', { year })}</Text>
         <Text color="secondary">{eraYear}</Text>
       </View>
       <Text variant="label">{t('ageAndPlace', { age, place })}</Text>

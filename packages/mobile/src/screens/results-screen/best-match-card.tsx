@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
-import { Icon } from '../../components/icon';
 import { SongHero } from '../../components/song-hero';
 import { Text } from '../../components/text';
 import { useOpenFoundSong } from '../../hooks/use-open-found-song';
@@ -20,15 +19,12 @@ export function BestMatchCard({ candidate }: { candidate: Candidate }): ReactNod
   const song = getCandidateSong(candidate);
   const url = candidate.previewUrl ?? candidate.recordingUrl;
   return (
-    <View role="listitem" className="gap-3 rounded-card border border-control bg-card p-3">
+    <View role="listitem" className="gap-3 rounded-card border border-frame bg-card p-3">
       <Pressable role="button" onPress={() => openSong(song)} className="pt-2 active:opacity-70">
         <SongHero song={song} />
         <Text variant="label" className="text-center">
           {t('confidence', { percent: Math.round(candidate.confidence) })}
         </Text>
-        <View className="absolute right-0 top-1/4">
-          <Icon name="chevron-right" size={32} color="secondary" />
-        </View>
       </Pressable>
       {url === null ? (
         <Text variant="caption" className="text-center">
@@ -37,6 +33,7 @@ export function BestMatchCard({ candidate }: { candidate: Candidate }): ReactNod
       ) : (
         <PlaybackControl track={{ url, song }} />
       )}
+      <Button label={t('openSong')} variant="secondary" onPress={() => openSong(song)} />
     </View>
   );
 }

@@ -45,7 +45,7 @@ export const BREAK_RULES: BreakRule[] = [
 /** From 0 to 1: how awkward it is for a line to end as `line` does. */
 export function getBreakCost(line: string): number {
   if (/[。！？.!?]\s*$/.test(line)) return 0;
-  if (/[、,]\s*$/.test(line)) return 0.1;
+  if (/[、,]\s*$|[ぁ-ー一-鿿]\s+$/.test(line)) return 0.1;
   const endsWithModifier = /([のなたる]|ない|もう|また|少し)$/.test(line);
   return endsWithModifier ? 0.42 : 0.35;
 }
