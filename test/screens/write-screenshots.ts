@@ -55,7 +55,7 @@ function writeTourScreenshots(tour: Tour, browser: Browser, setup: TourSetup) {
       await scrollToLandmark(landmark);
       await waitForLayout(page);
       const directory = path.join(outputDirectory, `${setup.language}-${textScale}`);
-      await page.screenshot({ path: path.join(directory, `${tour.name}-${step.name}.png`) });
+      await page.screenshot({ path: path.join(directory, `${step.name}.png`) });
     }
     await applyDisplay(page, { ...DEFAULT_DISPLAY, viewport });
   });

@@ -1,9 +1,10 @@
 import type { Song } from '@anouta/core';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSongText } from '../hooks/use-song-text';
 import { useTextSize } from '../hooks/use-text-size';
+import { wrapText } from '../services/text/wrap-text';
 import { Icon } from './icon';
 import { Sleeve } from './sleeve';
 import { Text } from './text';
@@ -14,6 +15,9 @@ const TILE_WIDTH_RATIO = 0.4;
 const MIN_TILE_WIDTH_EM = 7.6;
 /** A wider screen, such as a tablet's, shows more sleeves rather than larger ones. */
 const MAX_PHONE_WIDTH = 440;
+
+/** The tallest tile sets the strip's height, so a tile with more lines leaves out its artist. */
+const MAX_CAPTION_LINES = 4;
 
 interface SongStripProps {
   songs: Song[];
@@ -51,6 +55,11 @@ function SongTile({ song, width, onPress }: SongTileProps): ReactNode {
   const { t } = useTranslation();
   const { title, artist } = useSongText(song);
   const isPlayable = song.previewUrl !== null;
+  const widthEm = width / useTextSize('caption').fontSize;
+  const hasRoomForArtist = useMemo(
+    () => wrapText(`${title}\n${artist}`, widthEm).length <= MAX_CAPTION_LINES,
+    [title, artist, widthEm],
+  );
   return (
     <Pressable
       role="button"
@@ -70,7 +79,7 @@ function SongTile({ song, width, onPress }: SongTileProps): ReactNode {
       <Text variant="caption" color="primary" isBold>
         {title}
       </Text>
-      {artist ? <Text variant="caption">{artist}</Text> : null}
+      {artist && hasRoomForArtist ? <Text variant="caption">{artist}</Text> : null}
     </Pressable>
   );
 }

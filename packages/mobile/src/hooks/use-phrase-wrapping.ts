@@ -3,8 +3,6 @@ import { useWindowDimensions, type Text } from 'react-native';
 import { joinLines, wrapText } from '../services/text/wrap-text';
 import type { TextSize } from './use-text-size';
 
-const JAPANESE_CHARACTER = /[ぁ-ヺ一-鿿]/;
-
 /** Longer text is a paragraph, which Japanese sets in full lines. */
 const MAX_LINE_COUNT = 5;
 
@@ -28,7 +26,7 @@ export function usePhraseWrapping(
   const wrappedText = wrapping?.layoutKey === layoutKey ? wrapping.text : null;
 
   useLayoutEffect(() => {
-    if (wrappedText !== null || !ref.current || !JAPANESE_CHARACTER.test(text)) return;
+    if (wrappedText !== null || !ref.current || !isMostlyJapanese(text)) return;
     const { width, height } = ref.current.getBoundingClientRect();
     const lineCount = Math.round(height / lineHeight);
     const hasWrapped = lineCount > text.split('\n').length;
@@ -39,4 +37,9 @@ export function usePhraseWrapping(
   }, [text, fontSize, lineHeight, layoutKey, wrappedText]);
 
   return { ref, wrappedText };
+}
+
+/** False for an English sentence that contains a Japanese name. */
+function isMostlyJapanese(text: string): boolean {
+  return (text.match(/[ぁ-ヺ一-鿿]/g)?.length ?? 0) > (text.match(/[a-z]/g)?.length ?? 0);
 }

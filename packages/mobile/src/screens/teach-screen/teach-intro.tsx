@@ -1,11 +1,12 @@
 import { LIMITS, type Song } from '@anouta/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
 import { Sleeve } from '../../components/sleeve';
 import { Text } from '../../components/text';
+import { useArtworkSize } from '../../hooks/use-artwork-size';
 import { useSongText } from '../../hooks/use-song-text';
 import { useAppNavigation } from '../../navigation/routes';
 
@@ -14,7 +15,7 @@ const SLEEVE_HEIGHT_RATIO = 0.24;
 export function TeachIntro({ song, onStart }: { song: Song; onStart: () => void }): ReactNode {
   const { t } = useTranslation('teach');
   const navigation = useAppNavigation();
-  const { height } = useWindowDimensions();
+  const sleeveSize = useArtworkSize(SLEEVE_HEIGHT_RATIO);
   const { title } = useSongText(song);
   return (
     <Screen
@@ -29,7 +30,7 @@ export function TeachIntro({ song, onStart }: { song: Song; onStart: () => void 
         <Text variant="caption">{t('intro.hint')}</Text>
       </View>
       <View className="grow items-center justify-center gap-4">
-        <Sleeve song={song} size={Math.round(height * SLEEVE_HEIGHT_RATIO)} />
+        <Sleeve song={song} size={sleeveSize} />
         <Text variant="heading" className="text-center">
           {title}
         </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SleeveArt } from '../../components/sleeve/sleeve-art';
+import { useArtworkSize } from '../../hooks/use-artwork-size';
 
 const SIZE_TO_HEIGHT_RATIO = 0.2;
 
@@ -12,7 +13,7 @@ const SLEEVES = [
 ];
 
 export function SleeveFan(): ReactNode {
-  const size = Math.round(useWindowDimensions().height * SIZE_TO_HEIGHT_RATIO);
+  const size = useArtworkSize(SIZE_TO_HEIGHT_RATIO);
   return (
     <View className="mb-3 w-full items-center overflow-hidden" style={{ height: size }}>
       {SLEEVES.map(({ seed, year, offset, rotate, scale }) => (
