@@ -4,7 +4,7 @@ import type { Caller, Member } from '@anouta/server/accounts/caller';
 import { findUserId, upsertUser } from '@anouta/server/accounts/user-queries';
 import { recordReaction } from '@anouta/server/album/reaction-rules';
 import type { ServerContext } from '@anouta/server/context';
-import { findFamilyIdByInviteCode, updateInviteCode } from '@anouta/server/families/family-queries';
+import { findFamilyByInviteCode, updateInvitation } from '@anouta/server/families/family-queries';
 import { createFamily, joinFamily } from '@anouta/server/families/membership-rules';
 import { grantPremium } from '@anouta/server/plans/purchase-rules';
 import { postMessage } from '@anouta/server/talk/talk-rules';
@@ -17,7 +17,7 @@ export const SAMPLE_EMAILS = {
 };
 export const SAMPLE_INVITE_CODE = 'HARP34';
 
-const PREMIUM_DAYS = 3650;
+const VALIDITY_DAYS = 3650;
 
 interface SampleReaction {
   daysAgo: number;
@@ -53,11 +53,11 @@ const SAMPLE_REACTIONS: SampleReaction[] = [
 /** Creates a free family, and a Premium one with two members and an album, on the first run. */
 export async function createSampleFamilies(context: ServerContext): Promise<void> {
   const { database } = context;
-  const existingIds = await Promise.all([
-    findFamilyIdByInviteCode(database, SAMPLE_INVITE_CODE),
+  const existingRecords = await Promise.all([
+    findFamilyByInviteCode(database, SAMPLE_INVITE_CODE),
     ...Object.values(SAMPLE_EMAILS).map((email) => findUserId(database, 'email', email)),
   ]);
-  if (existingIds.some(Boolean)) return;
+  if (existingRecords.some(Boolean)) return;
 
   await createOwner(context, SAMPLE_EMAILS.free, {
     name: 'お父さん',
@@ -78,8 +78,11 @@ async function createPremiumFamily(context: ServerContext): Promise<void> {
     hometownRegion: 'JP-20',
     youthRegion: 'JP-27',
   });
-  await updateInviteCode(context.database, owner.familyId, SAMPLE_INVITE_CODE);
-  await grantPremium(context.database, owner.userId, PREMIUM_DAYS, context.getNow());
+  await updateInvitation(context.database, owner.familyId, {
+    inviteCode: SAMPLE_INVITE_CODE,
+    inviteCodeExpiresAt: addDays(context.getNow(), VALIDITY_DAYS),
+  });
+  await grantPremium(context.database, owner.userId, VALIDITY_DAYS, context.getNow());
 
   const caller = await createCaller(context, SAMPLE_EMAILS.member);
   await joinFamily(

@@ -81,6 +81,18 @@ test('after ten wrong invite codes even a correct one is throttled', async () =>
   expect((await joinFamily(user, owner.inviteCode)).status).toBe(429);
 });
 
+test('an invite code is refused after seven days', async () => {
+  const owner = await createOwner(server);
+  server.clock.advanceSeconds(7 * 86_400 + 1);
+  expect((await joinFamily(await createUser(server), owner.inviteCode)).status).toBe(404);
+});
+
+test('an expired invite code is not shown to the family', async () => {
+  const owner = await createOwner(server);
+  server.clock.advanceSeconds(7 * 86_400 + 1);
+  expect((await getFamily(await createUser(server, owner.email))).inviteCode).toBeNull();
+});
+
 test('renewing the invite code invalidates the old one', async () => {
   const owner = await createOwner(server);
   const { body } = await owner.post('/families/current/invite-code');

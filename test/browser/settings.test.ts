@@ -73,6 +73,20 @@ test('removing a member shows the renewed invite code', async () => {
   await expectText(page, inviteCode);
 });
 
+test('an expired invite code can be replaced', async () => {
+  const owner = await createOwner(server);
+  await server.database
+    .updateTable('families')
+    .set({ inviteCodeExpiresAt: new Date(0) })
+    .where('id', '=', owner.familyId)
+    .execute();
+  const page = await openSettings(owner);
+  await pressButton(page, /^Members and invites/);
+  await pressButton(page, 'Make a code');
+  await getButton(page, 'Share code').waitFor();
+  await expectText(page, (await owner.get('/me')).body.family.inviteCode);
+});
+
 test('a removed member lands in Setup with an explanation, and no open screen throws', async () => {
   const owner = await createOwner(server);
   const member = await addMember(server, owner);

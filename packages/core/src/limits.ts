@@ -15,6 +15,8 @@ export const LIMITS = {
 
   signInCodeLength: 6,
   inviteCodeLength: 6,
+  /** Six characters can be guessed, so only a few families may have a valid code at one time. */
+  inviteCodeDays: 7,
   maxFamilyMembers: 50,
 
   freeSearchesPerMonth: 3,

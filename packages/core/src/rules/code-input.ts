@@ -1,5 +1,5 @@
-/** Omits the look-alike characters 0/O/Q/D, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
-export const INVITE_CODE_ALPHABET = 'ACEFGHJKMNPRTWXY34679';
+/** Omits 0, O, Q, 1, I and L, and the letters Z, S, B and U, which resemble 2, 5, 8 and V. */
+export const INVITE_CODE_ALPHABET = 'ACDEFGHJKMNPRTVWXY23456789';
 
 /** Normalises a typed invite or sign-in code: width, case, spaces and dashes. */
 export function normalizeCode(input: string): string {

@@ -51,7 +51,8 @@ export type Member = z.infer<typeof memberSchema>;
 
 export const familySchema = z.object({
   id: z.string(),
-  inviteCode: z.string(),
+  /** Null once it has expired, until a member renews it. */
+  inviteCode: z.string().nullable(),
   person: personSchema,
   members: z.array(memberSchema),
   entitlement: entitlementSchema,

@@ -5,6 +5,8 @@ import type { FamilyTables } from './tables';
 
 type FamilyTable = FamilyTables['families'];
 
+export type Invitation = Pick<FamilyTable, 'inviteCode' | 'inviteCodeExpiresAt'>;
+
 export async function insertFamily(
   database: Database,
   family: Insertable<FamilyTable>,
@@ -33,24 +35,23 @@ export function getFamilyRow(
     .executeTakeFirstOrThrow();
 }
 
-export async function findFamilyIdByInviteCode(
+export function findFamilyByInviteCode(
   database: Database,
   inviteCode: string,
-): Promise<string | undefined> {
-  const family = await database
+): Promise<Selectable<FamilyTable> | undefined> {
+  return database
     .selectFrom('families')
-    .select('id')
+    .selectAll()
     .where('inviteCode', '=', inviteCode)
     .executeTakeFirst();
-  return family?.id;
 }
 
-export async function updateInviteCode(
+export async function updateInvitation(
   database: Database,
   familyId: string,
-  inviteCode: string,
+  invitation: Invitation,
 ): Promise<void> {
-  await database.updateTable('families').set({ inviteCode }).where('id', '=', familyId).execute();
+  await database.updateTable('families').set(invitation).where('id', '=', familyId).execute();
 }
 
 /** Blocks other transactions that lock the family, but not inserts that only reference it. */

@@ -2,20 +2,21 @@ import type { Family, UpdatePersonRequest } from '@anouta/core';
 import type { Member } from '../accounts/caller';
 import type { ServerContext } from '../context';
 import { getEntitlement } from '../plans/entitlement-rules';
-import { getFamilyRow, getPerson, updateInviteCode, updatePersonProfile } from './family-queries';
+import { getFamilyRow, getPerson, updateInvitation, updatePersonProfile } from './family-queries';
 import { runFamilyTransaction } from './family-transaction';
-import { generateUnusedInviteCode } from './invite-code';
+import { generateInvitation } from './invite-code';
 import { listMembers } from './membership-queries';
 
 export async function getFamily(context: ServerContext, member: Member): Promise<Family> {
   const { database } = context;
-  const [{ id, inviteCode }, person, members, entitlement] = await Promise.all([
+  const [family, person, members, entitlement] = await Promise.all([
     getFamilyRow(database, member.familyId),
     getPerson(database, member.familyId),
     listMembers(database, member.familyId),
     getEntitlement(database, member, context.getNow()),
   ]);
-  return { id, inviteCode, person, members, entitlement };
+  const inviteCode = family.inviteCodeExpiresAt > context.getNow() ? family.inviteCode : null;
+  return { id: family.id, inviteCode, person, members, entitlement };
 }
 
 export async function updatePerson(
@@ -32,10 +33,10 @@ export async function updatePerson(
 
 export async function renewInviteCode(context: ServerContext, member: Member): Promise<Family> {
   await runFamilyTransaction(context.database, member, async (transaction) => {
-    await updateInviteCode(
+    await updateInvitation(
       transaction,
       member.familyId,
-      await generateUnusedInviteCode(transaction),
+      await generateInvitation(transaction, context.getNow()),
     );
   });
   context.realtime.emitToFamily(member.familyId, 'family:changed');

@@ -14,14 +14,14 @@ import { consumeLimits, refundLimits } from '../http/rate-limiter';
 import { insertPost } from '../talk/post-queries';
 import {
   deleteFamily,
-  findFamilyIdByInviteCode,
+  findFamilyByInviteCode,
   insertFamily,
   lockFamily,
-  updateInviteCode,
+  updateInvitation,
 } from './family-queries';
 import { getFamily } from './family-rules';
 import { runFamilyTransaction } from './family-transaction';
-import { generateUnusedInviteCode } from './invite-code';
+import { generateInvitation } from './invite-code';
 import {
   deleteMembership,
   findRole,
@@ -36,9 +36,13 @@ export async function createFamily(
   { person, timeZone, displayName }: CreateFamilyRequest,
 ): Promise<Family> {
   const owner = await context.database.transaction().execute(async (transaction) => {
-    const inviteCode = await generateUnusedInviteCode(transaction);
+    const invitation = await generateInvitation(transaction, context.getNow());
     const quotaMonth = getMonthStart(context.getNow(), timeZone);
-    const familyId = await insertFamily(transaction, { inviteCode, timeZone, quotaMonth }, person);
+    const familyId = await insertFamily(
+      transaction,
+      { ...invitation, timeZone, quotaMonth },
+      person,
+    );
     const member: Member = { ...caller, familyId, role: 'owner' };
     await attachMember(transaction, member, displayName);
     return member;
@@ -92,7 +96,11 @@ export async function removeMember(
     await detachMember(transaction, familyId, userId);
     // A removed member knows the invite code, and could otherwise join again.
     if (!isLeaving)
-      await updateInviteCode(transaction, familyId, await generateUnusedInviteCode(transaction));
+      await updateInvitation(
+        transaction,
+        familyId,
+        await generateInvitation(transaction, context.getNow()),
+      );
   });
   context.realtime.disconnectUser(userId);
   context.realtime.emitToFamily(familyId, 'family:changed');
@@ -127,7 +135,7 @@ async function attachMember(
 
 /** Only wrong codes count against the limits. Points are taken first, to cover parallel guesses. */
 async function resolveInviteCode(
-  { database, rateLimiter }: ServerContext,
+  { database, rateLimiter, getNow }: ServerContext,
   code: string,
   userId: string,
   clientIp: string,
@@ -138,8 +146,10 @@ async function resolveInviteCode(
     dailyInviteFailuresPerIp: clientIp,
   };
   await consumeLimits(rateLimiter, limits);
-  const familyId = await findFamilyIdByInviteCode(database, code);
-  if (!familyId) throw new ApiError('invite_code_not_found', 'No family has this invite code.');
+  const family = await findFamilyByInviteCode(database, code);
+  if (!family || family.inviteCodeExpiresAt <= getNow()) {
+    throw new ApiError('invite_code_not_found', 'code is unknown or has expired.');
+  }
   await refundLimits(rateLimiter, limits);
-  return familyId;
+  return family.id;
 }

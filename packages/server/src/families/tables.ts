@@ -5,6 +5,7 @@ export interface FamilyTables {
   families: {
     id: Generated<string>;
     inviteCode: string;
+    inviteCodeExpiresAt: Date;
     /** Used for the quota month when a request names no time zone. */
     timeZone: string;
     /** The first day (YYYY-MM-01) of the month that `quotaSearchCount` belongs to. */

@@ -11,7 +11,7 @@ import { useLanguage } from '../../stores/preferences-store';
 export function FamilySection(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
-  const { person, members, inviteCode } = useFamily();
+  const { person, members } = useFamily();
   const place = REGION_NAMES[person.hometownRegion][useLanguage()];
   const planText = usePlanText();
   return (
@@ -29,7 +29,7 @@ export function FamilySection(): ReactNode {
       <LinkCard
         icon="users"
         title={t('members.title')}
-        description={t('members.summary', { count: members.length, inviteCode })}
+        description={t('members.summary', { count: members.length })}
         onPress={() => navigation.navigate('Members')}
       />
       <LinkCard

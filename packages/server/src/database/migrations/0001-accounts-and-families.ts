@@ -5,6 +5,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table families (
       id uuid primary key default gen_random_uuid(),
       invite_code text not null unique,
+      invite_code_expires_at timestamptz not null,
       time_zone text not null,
       quota_month text not null,
       quota_search_count integer not null default 0,
