@@ -23,7 +23,7 @@ export function renderAlbumPage(
   const getName = (author: Author | null): string => author?.displayName ?? text.deletedAuthor;
   const formatByline = (author: Author | null, date: Date): string =>
     `${dateFormat.format(date)} · ${getName(author)}`;
-  const translate = (japanese: string, english: string | null): string =>
+  const selectTranslation = (japanese: string, english: string | null): string =>
     (language === 'en' && english) || japanese;
 
   const cardsBySong = groupBySong(records.cards);
@@ -33,22 +33,20 @@ export function renderAlbumPage(
   const songs = selectAlbumSongs(records).map((song) => {
     const cards = cardsBySong.get(song.id) ?? [];
     return {
-      title: translate(song.title, song.titleEn),
-      credits: [translate(song.artist, song.artistEn), song.year].filter(Boolean).join(' · '),
+      title: selectTranslation(song.title, song.titleEn),
+      credits: [selectTranslation(song.artist, song.artistEn), song.year]
+        .filter(Boolean)
+        .join(' · '),
       card: cards.find((card) => card.language === language) ?? cards[0],
-      reactions: reactionsBySong
-        .get(song.id)
-        ?.map(({ type, note, author, at }) => ({
-          label: text.reactions[type],
-          byline: formatByline(author, at),
-          note,
-        })),
-      recordings: recordedTakesBySong
-        .get(song.id)
-        ?.map((take) => ({
-          singer: text.formatSinger(getName(take.singer)),
-          path: getRecordingPath(take),
-        })),
+      reactions: reactionsBySong.get(song.id)?.map(({ type, note, author, at }) => ({
+        label: text.reactions[type],
+        byline: formatByline(author, at),
+        note,
+      })),
+      recordings: recordedTakesBySong.get(song.id)?.map((take) => ({
+        singer: text.formatSinger(getName(take.singer)),
+        path: getRecordingPath(take),
+      })),
     };
   });
 
