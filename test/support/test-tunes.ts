@@ -21,14 +21,15 @@ export function createNotes(entries: number[][]): Note[] {
 /** Composes phrases for `createNotes` by a random walk on a scale. Each ends in a rest. */
 export function composePhrases(seed: number) {
   const random = createSeededRandom(seed);
-  const choose = (values: number[]) => values[Math.floor(values.length * random.nextUniform())];
+  const chooseValue = (values: number[]) =>
+    values[Math.floor(values.length * random.nextUniform())];
   let degree = 5;
   return Array.from({ length: PHRASE_COUNT }, () =>
     Array.from({ length: NOTES_PER_PHRASE }, (_, index) => {
-      degree += choose([-3, -2, -1, -1, 0, 1, 1, 2, 3].filter((step) => SCALE[degree + step]));
+      degree += chooseValue([-3, -2, -1, -1, 0, 1, 1, 2, 3].filter((step) => SCALE[degree + step]));
       return index === NOTES_PER_PHRASE - 1
         ? [SCALE[degree], 0.6, 0.4]
-        : [SCALE[degree], choose([0.25, 0.25, 0.5])];
+        : [SCALE[degree], chooseValue([0.25, 0.25, 0.5])];
     }),
   );
 }

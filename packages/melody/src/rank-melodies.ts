@@ -3,7 +3,7 @@ import type { MelodyIndex } from './indexing/melody-index';
 import { getCalibratedCosts, getMinMatchProbability } from './match/confidence';
 import { findMatches, getTuneId } from './match/find-matches';
 import { buildQuery, segmentHum } from './match/query';
-import { clamp, getSoftmin, getSum } from './statistics';
+import { clampValue, getSoftmin, getSum } from './statistics';
 import { CONFIDENCE } from './tunables';
 
 export interface MelodyCandidate {
@@ -24,6 +24,6 @@ export function rankMelodies(pitchLine: PitchLine, indexes: MelodyIndex[]): Melo
   if (probabilities[0] < getMinMatchProbability(melodyCount)) return [];
   return probabilities.map((probability, rank) => ({
     id: getTuneId(matches[rank]),
-    confidence: clamp(Math.round(100 * probability), 1, 99),
+    confidence: clampValue(Math.round(100 * probability), 1, 99),
   }));
 }

@@ -18,12 +18,12 @@ export function getMean(values: ArrayLike<number>): number {
   return getSum(values) / values.length;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
 /** Rises from 0 to 1 with the magnitude of `value`, and is one half at `halfValue`. */
-export function saturate(value: number, halfValue: number): number {
+export function getSaturation(value: number, halfValue: number): number {
   return (value * value) / (value * value + halfValue * halfValue);
 }
 

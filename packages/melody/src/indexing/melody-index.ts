@@ -1,7 +1,7 @@
 import type { PitchLine } from '@anouta/core';
 import { getSteadiedPitches, segmentPitches } from '../notes/segment-pitches';
 import { getEndSeconds, type Note } from '../score';
-import { clamp, getMedian, getPrefixSums } from '../statistics';
+import { clampValue, getMedian, getPrefixSums } from '../statistics';
 import { INDEXING, SEGMENTATION } from '../tunables';
 import type { Contour } from './contour';
 import type { KdTree } from './kd-tree';
@@ -87,7 +87,7 @@ export function buildMelodyIndex(unsortedMelodies: Melody[]): MelodyIndex {
       const precedingRatio = position === 0 ? Infinity : intervals[position - 1] / medianInterval;
       pitches[note] = pitch;
       starts[note + 1] = starts[note] + Math.min(intervals[position], maxInterval);
-      phraseStrengths[note] = clamp(
+      phraseStrengths[note] = clampValue(
         Math.log(precedingRatio) / Math.log(INDEXING.phraseIntervalRatio),
         0,
         1,

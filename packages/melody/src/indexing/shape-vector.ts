@@ -1,4 +1,4 @@
-import { clamp } from '../statistics';
+import { clampValue } from '../statistics';
 import { INDEXING } from '../tunables';
 import type { Contour } from './contour';
 
@@ -47,6 +47,6 @@ export function writeShapeVector(
   }
   const scale = QUANTIZATION_SCALE / variance ** (INDEXING.rangeNormalization / 2);
   for (let dimension = 0; dimension < dimensionCount; dimension++) {
-    vector[dimension] = clamp(Math.round(coefficients[dimension] * scale), -127, 127);
+    vector[dimension] = clampValue(Math.round(coefficients[dimension] * scale), -127, 127);
   }
 }

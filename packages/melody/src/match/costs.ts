@@ -1,6 +1,6 @@
 import type { MelodyIndex } from '../indexing/melody-index';
 import { isSamePitch } from '../indexing/outline';
-import { saturate } from '../statistics';
+import { getSaturation } from '../statistics';
 import { ALIGNMENT, WEIGHTS } from '../tunables';
 import type { Placement } from './placement';
 
@@ -18,7 +18,7 @@ export function getPitchCost(error: number): number {
     );
   }
   return (
-    WEIGHTS.wrongPitchCost * saturate(distance, WEIGHTS.halfWrongSemitones) +
+    WEIGHTS.wrongPitchCost * getSaturation(distance, WEIGHTS.halfWrongSemitones) +
     WEIGHTS.costPerSemitone * distance
   );
 }
@@ -70,7 +70,7 @@ export function getStartCost(index: MelodyIndex, melody: number, note: number): 
 /** Rises from 0 at the written tempo towards 1, so that no tempo is ruled out. */
 export function getTempoDeviation(timeScale: number): number {
   const halfDoublings = timeScale > 1 ? ALIGNMENT.slowTempoDoublings : ALIGNMENT.fastTempoDoublings;
-  return saturate(Math.log2(timeScale), halfDoublings);
+  return getSaturation(Math.log2(timeScale), halfDoublings);
 }
 
 /** Returns the part of an alignment's cost that does not depend on its path. */

@@ -1,4 +1,5 @@
-import { clamp } from '../statistics';
+import { getSpanSeconds } from '../indexing/contour';
+import { clampValue } from '../statistics';
 import { ALIGNMENT, WEIGHTS } from '../tunables';
 import { getMergeCost, getPitchCost, getTimingCost, getTimingError } from './costs';
 import { NO_CELL, type PathGrid } from './path-grid';
@@ -19,7 +20,7 @@ const MAX_TEMPO_ERROR = 0.25;
 const MAX_DURATION_RATIO = 1.5;
 
 function limitKeyError(error: number): number {
-  return clamp(error, -WEIGHTS.maxKeyErrorSemitones, WEIGHTS.maxKeyErrorSemitones);
+  return clampValue(error, -WEIGHTS.maxKeyErrorSemitones, WEIGHTS.maxKeyErrorSemitones);
 }
 
 /** A clear note an octave off moves the key: singers change octave when a tune leaves their range. */
@@ -58,10 +59,10 @@ function finishStep(
     cell,
     grid.keyOffsets[fromCell] + keyShift,
     grid.timeScales[fromCell] *
-      (1 + WEIGHTS.tempoGain * continuity * clamp(error, -MAX_TEMPO_ERROR, MAX_TEMPO_ERROR)),
+      (1 + WEIGHTS.tempoGain * continuity * clampValue(error, -MAX_TEMPO_ERROR, MAX_TEMPO_ERROR)),
     WEIGHTS.lagGain *
       continuity *
-      clamp(excessSeconds, -WEIGHTS.maxLagSeconds, WEIGHTS.maxLagSeconds),
+      clampValue(excessSeconds, -WEIGHTS.maxLagSeconds, WEIGHTS.maxLagSeconds),
   );
 }
 
@@ -72,10 +73,10 @@ export function extendByOneNote(
   segment: number,
   note: number,
 ): void {
-  const { grid, query, placement } = search;
-  const { pitches, starts } = placement.index;
-  const expectedPitch = placement.intervalScale * pitches[note] + grid.keyOffsets[cell];
-  const expectedSeconds = (starts[note + 1] - starts[note]) * grid.timeScales[cell];
+  const { grid, query } = search;
+  const { index, intervalScale } = search.placement;
+  const expectedPitch = intervalScale * index.pitches[note] + grid.keyOffsets[cell];
+  const expectedSeconds = getSpanSeconds(index, note, note + 1) * grid.timeScales[cell];
   let cost = grid.costs[cell];
   let errorSum = 0;
   let weightSum = 0;

@@ -3,7 +3,7 @@ import type { Contour } from '../indexing/contour';
 import { buildOutline, type Outline } from '../indexing/outline';
 import { getSteadiedPitches, segmentPitches, type Segment } from '../notes/segment-pitches';
 import { getEndSeconds } from '../score';
-import { clamp, getPrefixSums, saturate } from '../statistics';
+import { clampValue, getPrefixSums, getSaturation } from '../statistics';
 import { SEGMENTATION, WEIGHTS } from '../tunables';
 
 export interface HumOutline extends Outline {
@@ -84,13 +84,15 @@ export function buildQuery({ segments, outlines }: SegmentedHum): Query {
   const gapSeconds = new Float64Array(
     segments.map((segment, index) => starts[index + 1] - getEndSeconds(segment)),
   );
-  const pauseStrengths = gapSeconds.map((seconds) => saturate(seconds, WEIGHTS.halfPauseSeconds));
+  const pauseStrengths = gapSeconds.map((seconds) =>
+    getSaturation(seconds, WEIGHTS.halfPauseSeconds),
+  );
   const weights = getWeights(segments, gapSeconds);
   const splitCosts = weights.map((weight, index) => {
     if (index === 0) return 0;
     const gap = gapSeconds[index - 1];
     // Singers slide up into a note far more often than down.
-    const fall = clamp((pitches[index - 1] - pitches[index]) / FULL_FALL_SEMITONES, 0, 1);
+    const fall = clampValue((pitches[index - 1] - pitches[index]) / FULL_FALL_SEMITONES, 0, 1);
     return (
       WEIGHTS.splitCost +
       (WEIGHTS.splitGapCost * gap) / (gap + WEIGHTS.halfGapSeconds) +

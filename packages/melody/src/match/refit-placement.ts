@@ -1,5 +1,5 @@
 import { getMeanPitch, getSpanSeconds } from '../indexing/contour';
-import { clamp, getSum } from '../statistics';
+import { clampValue, getSum } from '../statistics';
 import { ALIGNMENT } from '../tunables';
 import type { AlignedSpan, Alignment, Placement } from './placement';
 import type { Query } from './query';
@@ -44,10 +44,11 @@ function fitPitch(pairs: PitchPair[]): Pick<Placement, 'intervalScale' | 'keyOff
   const covariance = sumWeighted(({ written, sung }) => {
     const residual = sung - meanSung - (written - meanWritten);
     return (
-      (written - meanWritten) * clamp(residual, -MAX_RESIDUAL_SEMITONES, MAX_RESIDUAL_SEMITONES)
+      (written - meanWritten) *
+      clampValue(residual, -MAX_RESIDUAL_SEMITONES, MAX_RESIDUAL_SEMITONES)
     );
   });
-  const intervalScale = clamp(
+  const intervalScale = clampValue(
     1 + covariance / (variance + ALIGNMENT.intervalScalePrior),
     ALIGNMENT.minIntervalScale,
     ALIGNMENT.maxIntervalScale,
@@ -57,7 +58,7 @@ function fitPitch(pairs: PitchPair[]): Pick<Placement, 'intervalScale' | 'keyOff
   for (const { written, sung, weight } of pairs.toReversed()) {
     const error = sung - intervalScale * written - keyOffset;
     keyOffset +=
-      KEY_GAIN * weight * clamp(error, -MAX_KEY_ERROR_SEMITONES, MAX_KEY_ERROR_SEMITONES);
+      KEY_GAIN * weight * clampValue(error, -MAX_KEY_ERROR_SEMITONES, MAX_KEY_ERROR_SEMITONES);
   }
   return { intervalScale, keyOffset };
 }

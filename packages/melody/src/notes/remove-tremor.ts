@@ -1,5 +1,5 @@
 import { PITCH_LINE_FRAMES_PER_SECOND } from '@anouta/core';
-import { getPrefixSums, getSum, saturate } from '../statistics';
+import { getPrefixSums, getSum, getSaturation } from '../statistics';
 import { TREMOR } from '../tunables';
 
 interface Tremor {
@@ -51,7 +51,7 @@ export function removeTremor(pitches: number[]): number[] {
     const offsets = counts.map((count, frame) => {
       const phase = radiansPerFrame * frame;
       const integral = cosines[frame] * Math.sin(phase) - sines[frame] * Math.cos(phase);
-      const gain = saturate(fractions[frame] ** 2, TREMOR.halfRemovalFraction ** 2);
+      const gain = getSaturation(fractions[frame] ** 2, TREMOR.halfRemovalFraction ** 2);
       return (gain * integral) / (count * Math.sin(radiansPerFrame / 2));
     });
     return {

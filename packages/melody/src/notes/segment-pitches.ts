@@ -1,7 +1,7 @@
 import { PITCH_LINE_FRAMES_PER_SECOND, type PitchLine } from '@anouta/core';
 import { findVoicedRuns } from '../pitch/voiced-runs';
 import type { Note } from '../score';
-import { getPrefixSums, saturate } from '../statistics';
+import { getPrefixSums, getSaturation } from '../statistics';
 import { SEGMENTATION } from '../tunables';
 import { removeTremor } from './remove-tremor';
 
@@ -22,7 +22,7 @@ function getSteadiness(run: number[]): number[] {
   return run.map((pitch, frame) => {
     const before = frame > 0 ? Math.abs(pitch - run[frame - 1]) : halfSteadySemitones;
     const after = frame + 1 < run.length ? Math.abs(pitch - run[frame + 1]) : halfSteadySemitones;
-    return 1 - saturate((before + after) / 2, halfSteadySemitones);
+    return 1 - getSaturation((before + after) / 2, halfSteadySemitones);
   });
 }
 

@@ -1,5 +1,5 @@
 import type { Note } from '../score';
-import { clamp, getMean, getQuantile, getSum } from '../statistics';
+import { clampValue, getMean, getQuantile, getSum } from '../statistics';
 
 export interface TuneCandidate {
   name: string;
@@ -53,23 +53,26 @@ function measureFeatures(candidate: TuneCandidate, pieceSeconds: number): Featur
     (change) => Math.abs(change) > 0.4,
   );
   return {
-    monophony: normalize(topLine.length / notes.length, 0.35, 0.95),
-    coverage: normalize(activeSeconds / pieceSeconds, 0.1, 0.65),
-    register: Math.min(normalize(meanPitch, 45, 57), normalize(meanPitch, 94, 80)),
-    height: normalize(meanPitch, 52, 80),
-    narrowRange: normalize(getQuantile(pitches, 0.95) - getQuantile(pitches, 0.05), 27, 16),
-    stepwiseMotion: normalize(stepShare, 0.1, 0.5),
-    noteRate: Math.min(normalize(notesPerSecond, 0.5, 1.3), normalize(notesPerSecond, 8, 4)),
-    pitchVariety: normalize(new Set(pitches).size, 1, 6),
-    rhythmicVariety: normalize(rhythmChangeShare, 0, 0.3),
-    lyrics: normalize(syllableCount / topLine.length, 0.3, 0.9),
+    monophony: mapToUnitRange(topLine.length / notes.length, 0.35, 0.95),
+    coverage: mapToUnitRange(activeSeconds / pieceSeconds, 0.1, 0.65),
+    register: Math.min(mapToUnitRange(meanPitch, 45, 57), mapToUnitRange(meanPitch, 94, 80)),
+    height: mapToUnitRange(meanPitch, 52, 80),
+    narrowRange: mapToUnitRange(getQuantile(pitches, 0.95) - getQuantile(pitches, 0.05), 27, 16),
+    stepwiseMotion: mapToUnitRange(stepShare, 0.1, 0.5),
+    noteRate: Math.min(
+      mapToUnitRange(notesPerSecond, 0.5, 1.3),
+      mapToUnitRange(notesPerSecond, 8, 4),
+    ),
+    pitchVariety: mapToUnitRange(new Set(pitches).size, 1, 6),
+    rhythmicVariety: mapToUnitRange(rhythmChangeShare, 0, 0.3),
+    lyrics: mapToUnitRange(syllableCount / topLine.length, 0.3, 0.9),
     name: TUNE_NAME.test(name) && !BACKING_NAME.test(name) ? 1 : 0,
   };
 }
 
 /** Maps `zeroAt` to 0 and `oneAt` to 1, clamping outside that range. */
-function normalize(value: number, zeroAt: number, oneAt: number): number {
-  return clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1);
+function mapToUnitRange(value: number, zeroAt: number, oneAt: number): number {
+  return clampValue((value - zeroAt) / (oneAt - zeroAt), 0, 1);
 }
 
 function listDifferences(values: number[]): number[] {
