@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { Piscina } from 'piscina';
 import { expect, test, vi } from 'vitest';
 import { createClipForm } from '../support/api-client';
 import { startSuiteServer } from '../support/suite-server';
@@ -61,10 +62,12 @@ test.each([
   expect(await getSearchesLeft(owner)).toBe(3);
 });
 
-test('a search that times out in its worker gets 503 and costs nothing', async () => {
+test('a search whose worker fails gets 503 and costs nothing', async () => {
   const owner = await createOwner(server);
-  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
-  const response = await searchClip(owner, clips[0]).finally(() => timeout.mockRestore());
+  const runSpy = vi
+    .spyOn(Piscina.prototype, 'run')
+    .mockRejectedValue(new Error('The worker exited.'));
+  const response = await searchClip(owner, clips[0]).finally(() => runSpy.mockRestore());
   expect(response).toMatchObject({ status: 503, body: { code: 'service_unavailable' } });
   expect(await getSearchesLeft(owner)).toBe(3);
 });

@@ -1,0 +1,3 @@
+import { defineScreenTests } from '../screens/define-screen-tests';
+
+await defineScreenTests('ja');
