@@ -64,3 +64,12 @@ export async function exhaustSearchQuota(server: TestServer, { familyId }: TestM
     .where('id', '=', familyId)
     .execute();
 }
+
+export async function expireInviteCode(server: TestServer, { familyId }: TestMember) {
+  await server.database
+    .updateTable('families')
+    .set({ inviteCodeExpiresAt: new Date(0) })
+    .where('id', '=', familyId)
+    .execute();
+  server.context.realtime.emitToFamily(familyId, 'family:changed');
+}

@@ -1,4 +1,5 @@
 import { injectFault } from '../../support/browser/fault-injection';
+import { expireInviteCode } from '../../support/test-users';
 import type { TourStep } from '../tour';
 import { findText, pressButtons } from '../tour-actions';
 
@@ -8,7 +9,7 @@ export const MEMBERSHIP_STEPS: TourStep[] = [
     route: 'Members',
     async open({ page, t }) {
       await pressButtons(page, t('settings:members.title'));
-      return findText(page, t('invite.description'));
+      return findText(page, t('invite.share'));
     },
   },
   {
@@ -20,12 +21,20 @@ export const MEMBERSHIP_STEPS: TourStep[] = [
     },
   },
   {
+    name: 'membership-expired-code',
+    route: 'Members',
+    async open({ page, t, server, user }) {
+      await pressButtons(page, t('cancel'));
+      await expireInviteCode(server, user);
+      return findText(page, t('invite.expired'));
+    },
+  },
+  {
     name: 'membership-remove-member-dialog',
     route: 'Members',
     async open({ page, t, sampleText }) {
       await pressButtons(
         page,
-        t('cancel'),
         t('settings:members.remove.action', { name: sampleText.memberName }),
       );
       return findText(page, t('settings:members.remove.message'));
