@@ -14,7 +14,13 @@ import {
 } from '../support/browser/page-actions';
 import { startSuiteBrowser } from '../support/browser/suite-browser';
 import { startSuiteServer } from '../support/suite-server';
-import { addMember, createOwner, TEST_PERSON, type TestMember } from '../support/test-users';
+import {
+  addMember,
+  createOwner,
+  TEST_PERSON,
+  type TestMember,
+  expireInviteCode,
+} from '../support/test-users';
 
 const server = await startSuiteServer();
 const { openApp } = await startSuiteBrowser(server);
@@ -75,11 +81,7 @@ test('removing a member shows the renewed invite code', async () => {
 
 test('an expired invite code can be replaced', async () => {
   const owner = await createOwner(server);
-  await server.database
-    .updateTable('families')
-    .set({ inviteCodeExpiresAt: new Date(0) })
-    .where('id', '=', owner.familyId)
-    .execute();
+  await expireInviteCode(server, owner);
   const page = await openSettings(owner);
   await pressButton(page, /^Members and invites/);
   await pressButton(page, 'Make a code');

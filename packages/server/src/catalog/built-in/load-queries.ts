@@ -21,12 +21,10 @@ export async function upsertBuiltInMelodies(
       .insertInto('melodies')
       .values(rows.slice(offset, offset + ROWS_PER_INSERT))
       .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet((eb) => ({
-            score: eb.ref('excluded.score'),
-            composer: eb.ref('excluded.composer'),
-          })),
+        conflict.column('id').doUpdateSet((eb) => ({
+          score: eb.ref('excluded.score'),
+          composer: eb.ref('excluded.composer'),
+        })),
       )
       .execute();
   }
