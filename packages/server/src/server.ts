@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { startCardQueue } from './cards/card-queue';
 import { startCatalog } from './catalog/live-catalog';
 import type { ServerContext, ServerServices } from './context';
@@ -11,6 +12,9 @@ import { scheduleCleanup } from './retention';
 import { registerRoutes } from './routes';
 import { startRecognizer } from './search/recognizer';
 import type { Settings } from './settings';
+
+/** Closing a pool can wait for ever on a connection that has gone silent. */
+const RELEASE_TIMEOUT_MS = 8000;
 
 export interface Server {
   app: HttpApp;
@@ -39,6 +43,12 @@ export async function createServer(settings: Settings, services: ServerServices)
   const stopCleanup = scheduleCleanup(context);
   registerRoutes(app, context, { catalog, recognizer, previews, cardQueue });
 
+  async function releaseResources(): Promise<void> {
+    await Promise.all([recognizer.stop(), previews.stop(), cardQueue.stop(), catalog.stop()]);
+    await Promise.all([realtime.stop(), stopCleanup()]);
+    await database.destroy();
+  }
+
   return {
     app,
     context,
@@ -46,9 +56,10 @@ export async function createServer(settings: Settings, services: ServerServices)
     async stop() {
       realtime.drain();
       await app.close();
-      await Promise.all([recognizer.stop(), previews.stop(), cardQueue.stop(), catalog.stop()]);
-      await Promise.all([realtime.stop(), stopCleanup()]);
-      await database.destroy();
+      await pTimeout(releaseResources(), {
+        milliseconds: RELEASE_TIMEOUT_MS,
+        fallback: () => logger.warn('releasing workers and connections timed out'),
+      });
     },
   };
 }
