@@ -18,6 +18,7 @@ import { createOwner } from '../support/test-users';
 
 const server = await startSuiteServer();
 const { openApp } = await startSuiteBrowser(server);
+const LAYOUT_DELAY_MS = 1500;
 const LONG_MESSAGE = `${'庭の梅が咲きました🌸Sunday に、みんなで会いに行きます。'.repeat(4)}お大事に`;
 
 async function openMessages(texts: string[], options?: AppOptions) {
@@ -104,11 +105,12 @@ test('the pages of a long message follow the voice', async () => {
 
 test('a long message pages without overflow or loss at 320×568 and double text size', async () => {
   const { page } = await openMessages([LONG_MESSAGE], { viewport: VIEWPORTS.small, fontScale: 2 });
-  await page.clock.install();
+  // Pagination follows layout events, which can arrive after the heading is visible.
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   const pages = [await readMessagePage(page)];
   while (await getButton(page, 'More').isVisible()) {
-    await page.clock.fastForward(60_000);
-    await pressButton(page, 'More');
+    await pressPersonButton(page, 'More');
+    await expect.poll(() => readMessagePage(page)).not.toEqual(pages.at(-1));
     pages.push(await readMessagePage(page));
   }
   expect(pages.filter(({ hasOverflow }) => hasOverflow)).toEqual([]);
